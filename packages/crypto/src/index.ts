@@ -1,0 +1,5 @@
+export * from './bytes';
+export * from './chain';
+export * from './envelope';
+export * from './identity';
+export * from './safety-code';
