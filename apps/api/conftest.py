@@ -1,0 +1,56 @@
+import pytest
+from hypothesis import HealthCheck
+from hypothesis import settings as hypothesis_settings
+
+from config.settings.builders import build_storages
+from core.redis import delete_prefixed_keys
+from testing.events import EventRecorder
+from testing.factories import create_pair, create_user
+
+hypothesis_settings.register_profile(
+    "seeded", derandomize=True, deadline=None, suppress_health_check=list(HealthCheck)
+)
+hypothesis_settings.load_profile("seeded")
+
+
+@pytest.fixture(autouse=True)
+def _clear_redis():
+    yield
+    delete_prefixed_keys()
+
+
+@pytest.fixture(autouse=True)
+def blob_directory(settings, tmp_path):
+    directory = tmp_path / "blobs"
+    settings.STORAGES = build_storages(settings.DIRECTORY_STORAGE_BACKEND, {"location": directory})
+    return directory
+
+
+@pytest.fixture
+def alice(transactional_db):
+    return create_user(email="alice@example.com")
+
+
+@pytest.fixture
+def bob(transactional_db):
+    return create_user(email="bob@example.com")
+
+
+@pytest.fixture
+def pair(alice, bob):
+    return create_pair(alice, bob)
+
+
+@pytest.fixture
+def outsider(transactional_db):
+    """A member of another pair."""
+    user = create_user()
+    create_pair(user, create_user())
+    return user
+
+
+@pytest.fixture
+def events():
+    recorder = EventRecorder()
+    yield recorder
+    recorder.close()

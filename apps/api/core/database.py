@@ -1,0 +1,31 @@
+from collections.abc import Callable
+from typing import Any, ParamSpec, TypeVar
+
+from asgiref.sync import sync_to_async
+from django.db import connection
+from django.db.models import QuerySet
+
+Parameters = ParamSpec("Parameters")
+Result = TypeVar("Result")
+
+DELETE_BATCH_SIZE = 1000
+
+
+async def run_in_thread(
+    function: Callable[Parameters, Result], *args: Parameters.args, **kwargs: Parameters.kwargs
+) -> Result:
+    """Run blocking code from async code, then return its database connection to the pool."""
+
+    def run_function() -> Result:
+        try:
+            return function(*args, **kwargs)
+        finally:
+            connection.close()
+
+    return await sync_to_async(run_function, thread_sensitive=False)()
+
+
+def delete_in_batches(queryset: QuerySet[Any]) -> None:
+    """Delete the rows with one short transaction for each batch, so that no lock is held long."""
+    while primary_keys := list(queryset.values_list("pk", flat=True)[:DELETE_BATCH_SIZE]):
+        queryset.filter(pk__in=primary_keys).delete()

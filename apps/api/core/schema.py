@@ -1,0 +1,56 @@
+"""drf-spectacular hooks for the parts of the OpenAPI file that no view declares."""
+
+from importlib import import_module
+from typing import Any
+
+from django.apps import apps
+from django.utils.module_loading import module_has_submodule
+from drf_spectacular.generators import SchemaGenerator
+from drf_spectacular.openapi import AutoSchema
+from rest_framework.views import APIView
+
+from core.errors import ErrorCode
+
+Schema = dict[str, Any]
+
+ERROR_COMPONENTS = {
+    "ApiError": {
+        "type": "object",
+        "properties": {
+            "code": {"$ref": "#/components/schemas/ErrorCode"},
+            "detail": {"type": "string", "description": "Technical English, for logs."},
+            "attemptsLeft": {"type": "integer"},
+            "retryAfterSec": {"type": "integer"},
+        },
+        "required": ["code", "detail"],
+    },
+    "ErrorCode": {"type": "string", "enum": [code.value for code in ErrorCode]},
+}
+
+
+def add_error_responses(result: Schema, **kwargs: Any) -> Schema:
+    schemas = result["components"]["schemas"] | ERROR_COMPONENTS
+    result["components"]["schemas"] = dict(sorted(schemas.items()))
+    for operations in result["paths"].values():
+        for operation in operations.values():
+            operation["responses"]["default"] = {
+                "description": "A refusal.",
+                "content": {
+                    "application/json": {"schema": {"$ref": "#/components/schemas/ApiError"}},
+                },
+            }
+    return result
+
+
+def add_socket_payloads(result: Schema, generator: SchemaGenerator, **kwargs: Any) -> Schema:
+    """Add the serializers and pydantic models in each app's `schema.SOCKET_PAYLOADS`."""
+    inspector = AutoSchema()
+    inspector.registry = generator.registry
+    inspector.method = "GET"
+    inspector.view = APIView(request=None)
+    for app in apps.get_app_configs():
+        if module_has_submodule(app.module, "schema"):
+            for payload in getattr(import_module(f"{app.name}.schema"), "SOCKET_PAYLOADS", []):
+                inspector.resolve_serializer(payload, "response")
+    result["components"] = generator.registry.build({})
+    return result

@@ -1,0 +1,1 @@
+"""Development overrides for the push app."""
