@@ -1,0 +1,30 @@
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import type { Platform } from '../platform';
+import type { AppConfig } from '../platform/device';
+import { createClock } from './clock';
+import { createDatabaseStorage } from './database-storage';
+import { createClipboard, createExternalApps, createHaptics } from './device-actions';
+import { createAppStateStore, createDeviceLocaleStore, createNetworkStore } from './device-state';
+import { createPermissions } from './permissions';
+import { createSecureStorage } from './secure-storage';
+
+export function createNativePlatform(config: AppConfig): Platform {
+  const appState = createAppStateStore();
+  return {
+    config,
+    clock: createClock(),
+
+    secureStorage: createSecureStorage(),
+    preferenceStorage: createAsyncStorage('preferences'),
+    databaseStorage: createDatabaseStorage(),
+
+    network: createNetworkStore(appState),
+    appState,
+    deviceLocale: createDeviceLocaleStore(appState),
+
+    clipboard: createClipboard(),
+    externalApps: createExternalApps(),
+    haptics: createHaptics(),
+    permissions: createPermissions(),
+  };
+}
