@@ -1,0 +1,73 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { AVATAR_RADIUS_RATIO, createThemedStyles, iconSizes, spacing } from '../theme';
+import { Headline } from './Headline';
+import { Icon } from './Icon';
+import { Logo } from './Logo';
+import { Text } from './Text';
+
+const TILE_SIZE = 72;
+
+interface EmptyStateProps {
+  /** Defaults to the logo. */
+  icon?: LucideIcon;
+  title: string;
+  body?: string;
+  isError?: boolean;
+  /** The next step, usually a button. */
+  children?: ReactNode;
+}
+
+/** A centred empty, error or permission-denied state that fills its parent. */
+export function EmptyState({
+  icon,
+  title,
+  body,
+  isError = false,
+  children,
+}: EmptyStateProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.container}>
+      {icon ? (
+        <View style={styles.tile}>
+          <Icon icon={icon} size={iconSizes.xl} color={isError ? 'textError' : 'textAccent'} />
+        </View>
+      ) : (
+        <Logo />
+      )}
+      <Headline variant="title" isCentered style={styles.title}>
+        {title}
+      </Headline>
+      {body !== undefined && (
+        <Text color="textSecondary" isCentered style={styles.body}>
+          {body}
+        </Text>
+      )}
+      {children ? <View style={styles.actions}>{children}</View> : null}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.md,
+    padding: spacing.xl,
+  },
+  tile: {
+    width: TILE_SIZE,
+    height: TILE_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: TILE_SIZE * AVATAR_RADIUS_RATIO,
+    backgroundColor: colors.surface,
+  },
+  title: { alignSelf: 'stretch', marginTop: spacing.sm },
+  body: { width: '100%', maxWidth: 300 },
+  actions: { gap: spacing.md, marginTop: spacing.md },
+}));

@@ -1,0 +1,13 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+export function announceText(text: string): void {
+  AccessibilityInfo.announceForAccessibilityWithOptions(text, { queue: true });
+}
+
+/** Has the screen reader speak `text` when it appears or changes. */
+export function useAnnouncement(text: string | null | undefined): void {
+  useEffect(() => {
+    if (text) announceText(text);
+  }, [text]);
+}

@@ -1,0 +1,34 @@
+import { useNavigation } from '@react-navigation/native';
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
+
+/** Every route and its parameters. */
+export type RootStackParams = {
+  Welcome: undefined;
+  Email: undefined;
+  SignInCode: { email: string };
+  Name: undefined;
+  KeySetup: undefined;
+  Pairing: undefined;
+
+  Chat: undefined;
+  SafetyCode: undefined;
+  SafetyScanner: undefined;
+
+  Settings: undefined;
+  Profile: undefined;
+  Privacy: undefined;
+  Language: undefined;
+  HowItWorks: undefined;
+};
+
+export type ScreenProps<Route extends keyof RootStackParams> = NativeStackScreenProps<
+  RootStackParams,
+  Route
+>;
+
+export function useAppNavigation(): NativeStackNavigationProp<RootStackParams> {
+  return useNavigation<NativeStackNavigationProp<RootStackParams>>();
+}
