@@ -2,6 +2,7 @@ import { useEffect, useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { OtpInput, type OtpInputRef } from 'react-native-otp-entry';
 
+import { useLeftToRightRow } from '../hooks/use-localization';
 import {
   createThemedStyles,
   getTextStyle,
@@ -33,6 +34,7 @@ export function CodeInput({
   errorText,
 }: CodeInputProps): ReactElement {
   const styles = useStyles();
+  const leftToRightRow = useLeftToRightRow();
   const { colors } = useTheme();
   const inputRef = useRef<OtpInputRef>(null);
 
@@ -57,7 +59,7 @@ export function CodeInput({
           keyboardAppearance: 'dark',
         }}
         theme={{
-          containerStyle: styles.cells,
+          containerStyle: { ...styles.cells, ...leftToRightRow },
           pinCodeContainerStyle: styles.cell,
           filledPinCodeContainerStyle: errorText ? styles.invalidCell : undefined,
           pinCodeTextStyle: styles.character,
@@ -77,6 +79,7 @@ export function CodeDisplay({
   isDimmed?: boolean;
 }): ReactElement {
   const styles = useStyles();
+  const leftToRightRow = useLeftToRightRow();
   const characters = Array.from(code);
   return (
     <View
@@ -84,7 +87,7 @@ export function CodeDisplay({
       role="group"
       aria-label={characters.join(' ')}
       testID="code-display"
-      style={styles.cells}
+      style={[styles.cells, leftToRightRow]}
     >
       {characters.map((character, index) => (
         <View key={index} style={styles.cell}>
@@ -99,8 +102,7 @@ export function CodeDisplay({
 
 const useStyles = createThemedStyles((colors) => ({
   field: { gap: spacing.md },
-  // A code reads left to right in every language.
-  cells: { direction: 'ltr', flexDirection: 'row', gap: spacing.sm },
+  cells: { gap: spacing.sm },
   cell: {
     flex: 1,
     height: 68,

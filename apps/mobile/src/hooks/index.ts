@@ -1,7 +1,12 @@
 export { announceText, useAnnouncement } from './use-announcement';
 export { useAsyncAction } from './use-async-action';
 export { useBackButton } from './use-back-button';
-export { useFormatters, useLanguage, useLayoutDirection } from './use-localization';
+export {
+  useFormatters,
+  useLanguage,
+  useLayoutDirection,
+  useLeftToRightRow,
+} from './use-localization';
 export { useNow } from './use-now';
 export { useOptionalStore } from './use-optional-store';
 export { usePermissionRequest } from './use-permission-request';

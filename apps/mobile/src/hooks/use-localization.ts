@@ -1,3 +1,4 @@
+import type { ViewStyle } from 'react-native';
 import { useStore } from 'zustand';
 
 import type { Formatters } from '../i18n/formatters';
@@ -15,4 +16,9 @@ export function useLanguage(): Language {
 
 export function useLayoutDirection(): LayoutDirection {
   return useStore(useServices().platform.layout.store, (state) => state.direction);
+}
+
+/** A row that is never mirrored, so that a code reads the same on both partners' phones. */
+export function useLeftToRightRow(): ViewStyle {
+  return { flexDirection: useLayoutDirection() === 'rtl' ? 'row-reverse' : 'row' };
 }

@@ -1,0 +1,10 @@
+import type { AuthenticationResult, DeviceAuthentication } from '../../src/platform/app-lock';
+
+/** Answers every prompt with `result`. */
+export class FakeDeviceAuthentication implements DeviceAuthentication {
+  result: AuthenticationResult = 'success';
+
+  authenticateUser(): Promise<AuthenticationResult> {
+    return Promise.resolve(this.result);
+  }
+}

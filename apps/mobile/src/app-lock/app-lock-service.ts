@@ -1,0 +1,132 @@
+import { z } from 'zod';
+import { createStore } from 'zustand/vanilla';
+
+import type { Platform } from '../platform';
+import type { AuthenticationResult } from '../platform/app-lock';
+import { logError } from '../utils/errors';
+import type { Unsubscribe } from '../utils/store';
+import { HOUR_MS, MINUTE_MS } from '../utils/time';
+
+const STORAGE_KEY = 'app-lock';
+
+export const LOCK_DELAYS_MS = [0, MINUTE_MS, 15 * MINUTE_MS, HOUR_MS] as const;
+
+const settingsSchema = z.object({ isEnabled: z.boolean(), delayMs: z.number() });
+
+type AppLockSettings = z.infer<typeof settingsSchema>;
+
+export interface AppLockState extends AppLockSettings {
+  isLoaded: boolean;
+  /** Also true until the settings are loaded. */
+  isLocked: boolean;
+}
+
+type AppLockPlatform = Pick<
+  Platform,
+  'appState' | 'clock' | 'deviceAuthentication' | 'preferenceStorage'
+>;
+
+/**
+ * Locks as soon as the app enters the background, and unlocks by itself on a return within the
+ * delay. Locking only on the return would show the chat for a frame.
+ */
+export class AppLockService {
+  readonly store = createStore<AppLockState>(() => ({
+    isLoaded: false,
+    isLocked: true,
+    isEnabled: false,
+    delayMs: 0,
+  }));
+  readonly stop: Unsubscribe;
+  /** When the app last left the foreground unlocked. */
+  private backgroundedAt: { wallTime: number; monotonicTime: number } | null = null;
+  private isAuthenticating = false;
+
+  constructor(private readonly platform: AppLockPlatform) {
+    this.stop = platform.appState.subscribe(({ status }) => {
+      if (status === 'active') this.unlockWithinDelay();
+      // Android's passcode prompt is another activity, which sends the app to the background.
+      else if (!this.isAuthenticating) this.lockInBackground();
+    });
+    void this.loadSettings();
+  }
+
+  async unlockApp(promptText: string): Promise<AuthenticationResult> {
+    const result = await this.authenticateUser(promptText);
+    // Only someone who knows the phone's passcode can remove it, and no prompt is possible after.
+    if (result === 'success' || result === 'unavailable') this.store.setState({ isLocked: false });
+    if (result === 'unavailable') await this.saveSettings({ isEnabled: false });
+    return result;
+  }
+
+  /** Changes the setting only after a successful authentication. */
+  async setEnabled(isEnabled: boolean, promptText: string): Promise<AuthenticationResult> {
+    const result = await this.authenticateUser(promptText);
+    if (result === 'success') await this.saveSettings({ isEnabled });
+    return result;
+  }
+
+  setDelay(delayMs: number): Promise<void> {
+    return this.saveSettings({ delayMs });
+  }
+
+  private async authenticateUser(promptText: string): Promise<AuthenticationResult> {
+    let result: AuthenticationResult = 'failed';
+    this.isAuthenticating = true;
+    try {
+      result = await this.platform.deviceAuthentication.authenticateUser(promptText);
+      return result;
+    } finally {
+      this.isAuthenticating = false;
+      // Leaving the app dismisses the prompt, and that change of state was ignored.
+      if (result !== 'success') this.lockInBackground();
+    }
+  }
+
+  private lockInBackground(): void {
+    const { appState, clock } = this.platform;
+    const { isEnabled, isLocked } = this.store.getState();
+    if (!isEnabled || isLocked || appState.getState().status !== 'background') return;
+    this.backgroundedAt = {
+      wallTime: clock.getWallTime(),
+      monotonicTime: clock.getMonotonicTime(),
+    };
+    this.store.setState({ isLocked: true });
+  }
+
+  private unlockWithinDelay(): void {
+    if (!this.backgroundedAt) return;
+    const { clock } = this.platform;
+    // Both clocks must agree: the wall clock can be set back, and the monotonic clock can pause.
+    const elapsedTimes = [
+      clock.getWallTime() - this.backgroundedAt.wallTime,
+      clock.getMonotonicTime() - this.backgroundedAt.monotonicTime,
+    ];
+    this.backgroundedAt = null;
+    const { delayMs } = this.store.getState();
+    if (elapsedTimes.every((elapsedMs) => elapsedMs >= 0 && elapsedMs < delayMs)) {
+      this.store.setState({ isLocked: false });
+    }
+  }
+
+  private async saveSettings(changes: Partial<AppLockSettings>): Promise<void> {
+    const { isEnabled, delayMs } = this.store.getState();
+    await this.platform.preferenceStorage.setItem(
+      STORAGE_KEY,
+      JSON.stringify({ isEnabled, delayMs, ...changes }),
+    );
+    this.store.setState(changes);
+  }
+
+  private async loadSettings(): Promise<void> {
+    try {
+      const json = await this.platform.preferenceStorage.getItem(STORAGE_KEY);
+      if (json !== null) this.store.setState(settingsSchema.parse(JSON.parse(json)));
+    } catch (error) {
+      logError('Loading app lock settings', error);
+      // A failed read must not switch the lock off.
+      this.store.setState({ isEnabled: true });
+    }
+    this.store.setState(({ isEnabled }) => ({ isLoaded: true, isLocked: isEnabled }));
+  }
+}
