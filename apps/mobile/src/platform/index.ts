@@ -1,4 +1,5 @@
 import type { ReadonlyStore } from '../utils/store';
+import type { DeviceAuthentication } from './app-lock';
 import type { Clock } from './clock';
 import type {
   AppConfig,
@@ -9,6 +10,7 @@ import type {
   Haptics,
   NetworkState,
 } from './device';
+import type { Layout } from './layout';
 import type { Permissions } from './permissions';
 import type { DatabaseStorage, KeyValueStorage, SecureStorage } from './storage';
 
@@ -27,7 +29,9 @@ export interface Platform {
   deviceLocale: ReadonlyStore<DeviceLocale>;
 
   clipboard: Clipboard;
+  deviceAuthentication: DeviceAuthentication;
   externalApps: ExternalApps;
   haptics: Haptics;
+  layout: Layout;
   permissions: Permissions;
 }

@@ -8,6 +8,10 @@ export interface Stoppable {
   stop(): void;
 }
 
+export function stopAll(services: readonly Stoppable[]): void {
+  for (const service of services) service.stop();
+}
+
 /** Calls `listener` with the selected value now, and again whenever that value changes. */
 export function observeStore<State, Value>(
   store: ReadonlyStore<State>,

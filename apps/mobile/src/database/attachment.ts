@@ -1,0 +1,34 @@
+import { z } from 'zod';
+
+/** What a phone needs to fetch, decrypt and present a file. It travels inside the envelope. */
+export const attachmentDescriptorSchema = z.object({
+  blobKey: z.uuid(),
+  fileKey: z.base64(),
+  noncePrefix: z.base64(),
+  name: z.string(),
+  size: z.int().nonnegative(),
+  mimeType: z.string(),
+  durationMs: z.number().nonnegative().optional(),
+  width: z.int().positive().optional(),
+  height: z.int().positive().optional(),
+  /** A small JPEG. */
+  thumbnail: z.base64().optional(),
+  /** A voice note's levels, each from 0 to 100. */
+  waveform: z.array(z.int().min(0).max(100)).optional(),
+});
+
+export type AttachmentDescriptor = z.infer<typeof attachmentDescriptorSchema>;
+
+/** `uploading` holds its message in the outbox; `complete` means that the file is on this phone. */
+export type TransferState = 'uploading' | 'notDownloaded' | 'downloadFailed' | 'complete';
+
+export interface Attachment extends AttachmentDescriptor {
+  transferState: TransferState;
+}
+
+export interface AttachmentTable {
+  messageId: string;
+  /** An AttachmentDescriptor as JSON. */
+  descriptor: string;
+  transferState: TransferState;
+}

@@ -1,0 +1,4 @@
+import { initialStatements } from './0001-initial';
+
+/** A database at `user_version` N has run the first N entries. Never edit a released entry. */
+export const migrations: readonly (readonly string[])[] = [initialStatements];
