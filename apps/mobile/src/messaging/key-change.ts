@@ -1,0 +1,88 @@
+import { v4 as generateUuid } from 'uuid';
+
+import type { DeviceKey } from '../api/types';
+import { failUndeliveredMessages } from '../database/delivery-queries';
+import { startOwnTimers } from '../database/expiry-queries';
+import { INITIAL_CHAIN_STATE } from './conversation-record';
+import {
+  deleteRows,
+  discardTransmissions,
+  enqueuePayload,
+  listAllRows,
+  type OutboxRow,
+} from './outbox';
+import type { Payload } from './payloads';
+import { insertSystemLine } from './system-lines';
+import type { Transaction } from './transaction';
+import { listRecentUnsends } from './unsend';
+
+const KEY_BOUND_PAYLOAD_TYPES: readonly Payload['type'][] = ['keyOffer', 'unsentMessages'];
+
+export function isSameKey(first: DeviceKey, second: DeviceKey | null): boolean {
+  return (
+    first.id === second?.id &&
+    first.publicKey === second.publicKey &&
+    first.signingPublicKey === second.signingPublicKey
+  );
+}
+
+function isBoundToOldKey({ item }: OutboxRow): boolean {
+  if (item.type === 'payload') return KEY_BOUND_PAYLOAD_TYPES.includes(item.payload.type);
+  return item.type === 'keyAccept';
+}
+
+/** The server has deleted envelopes, so the receipts that these messages wait for may never come. */
+export async function abandonPendingReceipts({ database, now }: Transaction): Promise<void> {
+  await startOwnTimers(database, now);
+  await failUndeliveredMessages(database);
+}
+
+async function announceKeyChange(transaction: Transaction, fromMe: boolean): Promise<void> {
+  transaction.updateRecord({ isPartnerVerified: false });
+  await insertSystemLine(transaction, {
+    id: generateUuid(),
+    event: { type: 'keyChanged' },
+    fromMe,
+  });
+}
+
+/** Restarts both directions at chain 0, and queues what a new phone cannot know. */
+async function restartSession(transaction: Transaction): Promise<void> {
+  const { database, record } = transaction;
+  await abandonPendingReceipts(transaction);
+  await deleteRows(database, (await listAllRows(database)).filter(isBoundToOldKey));
+  await discardTransmissions(database);
+  transaction.updateRecord({ ...INITIAL_CHAIN_STATE, sentProfile: null });
+  await enqueuePayload(transaction, { type: 'timer', ...record.timer });
+}
+
+export async function applyOwnKeyChange(transaction: Transaction, ownKeyId: number): Promise<void> {
+  transaction.updateRecord({ ownKeyId, lastSequenceNumber: 0, expectsUnsentMessages: true });
+  if (transaction.record.hasEnded) return;
+  await announceKeyChange(transaction, true);
+  await restartSession(transaction);
+}
+
+/** Holds any key but the stored one as pending, whatever id the server gives it. */
+export async function applyReportedPartnerKey(
+  transaction: Transaction,
+  key: DeviceKey,
+): Promise<void> {
+  const { partnerKey, pendingPartnerKey } = transaction.record;
+  if (isSameKey(key, partnerKey)) {
+    if (pendingPartnerKey) transaction.updateRecord({ pendingPartnerKey: null });
+  } else if (!isSameKey(key, pendingPartnerKey)) {
+    transaction.updateRecord({ pendingPartnerKey: key });
+    await announceKeyChange(transaction, false);
+    await abandonPendingReceipts(transaction);
+  }
+}
+
+/** Does nothing unless `key`, which the user was shown, is still the pending key. */
+export async function acceptPartnerKey(transaction: Transaction, key: DeviceKey): Promise<void> {
+  if (!isSameKey(key, transaction.record.pendingPartnerKey)) return;
+  transaction.updateRecord({ partnerKey: key, pendingPartnerKey: null });
+  await restartSession(transaction);
+  const messageIds = await listRecentUnsends(transaction);
+  await enqueuePayload(transaction, { type: 'unsentMessages', messageIds });
+}

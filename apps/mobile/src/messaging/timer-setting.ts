@@ -1,0 +1,52 @@
+import { v4 as generateUuid } from 'uuid';
+
+import type { Envelope } from '../api/types';
+import { buildQueuedSortKey } from '../database/sort-key';
+import type { TimerSetting } from './conversation-record';
+import { getEnvelopePosition } from './envelope-position';
+import { enqueueItem } from './outbox';
+import type { PayloadOf } from './payloads';
+import { insertSystemLine } from './system-lines';
+import type { Transaction } from './transaction';
+
+/** Off, 30 seconds, 5 minutes, 1 hour, 8 hours, 1 day and 1 week. */
+export const TIMER_CHOICES_SEC = [0, 30, 300, 3600, 28_800, 86_400, 604_800] as const;
+
+function isNewerSetting(candidate: TimerSetting, current: TimerSetting): boolean {
+  return candidate.version === current.version
+    ? candidate.authorId > current.authorId
+    : candidate.version > current.version;
+}
+
+export async function changeTimer(transaction: Transaction, timerSec: number): Promise<void> {
+  const current = transaction.record.timer;
+  if (timerSec === current.timerSec) return;
+  const timer = { timerSec, version: current.version + 1, authorId: transaction.accountId };
+  transaction.updateRecord({ timer });
+
+  const messageId = generateUuid();
+  const payload = { type: 'timer', ...timer, messageId } as const;
+  const outboxId = await enqueueItem(transaction, { type: 'payload', payload }, { messageId });
+  await insertSystemLine(transaction, {
+    id: messageId,
+    event: { type: 'timerChanged', timerSec },
+    fromMe: true,
+    sortKey: buildQueuedSortKey(outboxId),
+  });
+}
+
+export async function applyTimerChange(
+  transaction: Transaction,
+  { timerSec, version, authorId, messageId }: PayloadOf<'timer'>,
+  envelope: Envelope,
+): Promise<void> {
+  const timer = { timerSec, version, authorId };
+  if (isNewerSetting(timer, transaction.record.timer)) transaction.updateRecord({ timer });
+  if (!messageId) return;
+  await insertSystemLine(transaction, {
+    id: messageId,
+    event: { type: 'timerChanged', timerSec },
+    fromMe: false,
+    ...getEnvelopePosition(envelope),
+  });
+}

@@ -1,0 +1,69 @@
+import { findKnownMessageIds, findMessageRow } from '../database/message-reads';
+import {
+  deleteMessage,
+  eraseMessageContent,
+  insertMessages,
+  updateMessage,
+} from '../database/message-writes';
+import { getEnvelopePosition } from './envelope-position';
+import { SERVER_RETENTION_MS } from './message-rules';
+import { enqueueItem } from './outbox';
+import type { PayloadOf } from './payloads';
+import type { Transaction } from './transaction';
+
+/** As many ids as fit in one envelope. */
+const MAX_REPEATED_UNSEND_COUNT = 2000;
+
+/** Hides the message at once. The server's clock decides whether it stays removed. */
+export async function requestUnsend(transaction: Transaction, messageId: string): Promise<void> {
+  const { database } = transaction;
+  const row = await findMessageRow(database, messageId);
+  if (!row?.fromMe || row.type === 'system' || row.isUnsending || row.state === 'unsent') return;
+  if (!row.envelopeId) return deleteMessage(database, messageId);
+
+  await updateMessage(database, messageId, { isUnsending: 1 });
+  await enqueueItem(transaction, { type: 'unsend', messageId, envelopeId: row.envelopeId });
+}
+
+export async function completeUnsend({ database, now }: Transaction, id: string): Promise<void> {
+  await eraseMessageContent(database, id);
+  await database.replaceInto('unsentMessages').values({ id, unsentAt: now }).execute();
+}
+
+export async function listRecentUnsends({ database, now }: Transaction): Promise<string[]> {
+  const rows = await database
+    .selectFrom('unsentMessages')
+    .select('id')
+    .where('unsentAt', '>', now - SERVER_RETENTION_MS)
+    .orderBy('unsentAt', 'desc')
+    .limit(MAX_REPEATED_UNSEND_COUNT)
+    .execute();
+  return rows.map((row) => row.id);
+}
+
+/** Applies the partner's notice, which affects only the partner's own messages. */
+export async function applyUnsend(
+  transaction: Transaction,
+  { messageId: id, position }: Omit<PayloadOf<'unsend'>, 'type'>,
+): Promise<void> {
+  const { database, record } = transaction;
+  const row = await findMessageRow(database, id);
+  if (row) {
+    if (!row.fromMe && row.type !== 'system') await eraseMessageContent(database, id);
+  } else if (position && !(await findKnownMessageIds(database, [id])).has(id)) {
+    const placement = getEnvelopePosition({ ...position, senderId: record.partnerId });
+    await insertMessages(database, [
+      { id, ...placement, fromMe: 0, type: 'text', state: 'unsent' },
+    ]);
+  }
+}
+
+/** Applies once after the user's key changed, so that it cannot bypass the unsend window. */
+export async function applyUnsentMessages(
+  transaction: Transaction,
+  { messageIds }: PayloadOf<'unsentMessages'>,
+): Promise<void> {
+  if (!transaction.record.expectsUnsentMessages) return;
+  transaction.updateRecord({ expectsUnsentMessages: false });
+  for (const messageId of messageIds) await applyUnsend(transaction, { messageId });
+}

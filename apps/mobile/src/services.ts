@@ -1,0 +1,121 @@
+import { AccountService, type SignedInAccount } from './account/account-service';
+import { DeviceKeyService } from './account/device-key-service';
+import { startLocaleSync } from './account/locale-sync';
+import { ProfileService } from './account/profile-service';
+import { SocketClient } from './api/socket-client';
+import { AppLockService } from './app-lock/app-lock-service';
+import { LocalizationService } from './i18n/localization-service';
+import type { Conversation } from './messaging/conversation';
+import { DeliveryService } from './messaging/delivery-service';
+import { startExpiry } from './messaging/expiry';
+import { startKeyRenewal } from './messaging/key-renewal';
+import { MessageService } from './messaging/message-service';
+import { startProfileSharing } from './messaging/profile-sharing';
+import { ReadTracker } from './messaging/read-tracker';
+import { Timeline } from './messaging/timeline';
+import { TypingService } from './messaging/typing-service';
+import { VerificationService } from './messaging/verification-service';
+import { PairingService } from './pairing/pairing-service';
+import type { Platform } from './platform';
+import { PreferencesService } from './preferences/preferences-service';
+import { createScope, type ReadonlyStore, stopAll, type Stoppable } from './utils/store';
+
+/** Live as long as the process. */
+export interface Services {
+  platform: Platform;
+  preferences: PreferencesService;
+  localization: LocalizationService;
+  appLock: AppLockService;
+  account: AccountService;
+  session: ReadonlyStore<SessionServices | null>;
+  /** Stops all work and closes the database. */
+  stop(): Promise<void>;
+}
+
+/** Live from sign-in to sign-out. */
+export interface SessionServices extends Stoppable {
+  account: SignedInAccount;
+  socket: SocketClient;
+  profile: ProfileService;
+  deviceKey: DeviceKeyService;
+  pairing: PairingService;
+  chat: ReadonlyStore<ChatServices | null>;
+}
+
+/** Live as long as the conversation. */
+export interface ChatServices extends Stoppable {
+  conversation: Conversation;
+  delivery: DeliveryService;
+  messages: MessageService;
+  timeline: Timeline;
+  readTracker: ReadTracker;
+  typing: TypingService;
+  verification: VerificationService;
+}
+
+type AppScope = Omit<Services, 'session' | 'stop'>;
+type SessionScope = Omit<SessionServices, 'chat' | 'stop'>;
+
+function startChat(app: AppScope, session: SessionScope, conversation: Conversation): ChatServices {
+  const { platform } = app;
+  const { socket, pairing, profile } = session;
+  const refreshPair = (): Promise<void> => pairing.refreshPair();
+  const delivery = new DeliveryService({ conversation, socket, platform, refreshPair });
+  const messages = new MessageService(conversation, socket);
+  const timeline = new Timeline(conversation, platform.clock);
+  const readTracker = new ReadTracker(conversation, timeline, app.appLock.store, platform);
+  const typing = new TypingService(conversation, socket, platform.clock, delivery.receiver);
+  const verification = new VerificationService(conversation);
+
+  const running = { delivery, timeline, readTracker, typing };
+  const backgroundTasks = [
+    startProfileSharing(conversation, profile.store, platform),
+    startKeyRenewal(conversation, platform.clock),
+    startExpiry(conversation, delivery.receiver, platform),
+  ];
+  const stop = (): void => stopAll([...Object.values(running), ...backgroundTasks]);
+  return { ...running, conversation, messages, verification, stop };
+}
+
+function startSession(app: AppScope, account: SignedInAccount): SessionServices {
+  const { platform } = app;
+  const { clock } = platform;
+  const socket = new SocketClient(platform, account.credentials);
+  const profile = new ProfileService(account);
+  const deviceKey = new DeviceKeyService(account, socket, clock);
+  const pairing = new PairingService({ account, socket, clock, deviceKeyStore: deviceKey.store });
+  const localeSync = startLocaleSync(account.http, app.localization.store, clock);
+
+  const session = { account, socket, profile, deviceKey, pairing };
+  const chat = createScope(
+    pairing.store,
+    (state) => state.conversation,
+    (conversation) => startChat(app, session, conversation),
+  );
+  return { ...session, chat, stop: () => stopAll([chat, pairing, localeSync, socket]) };
+}
+
+/** Starts the app's services. They run outside React, because a ring can launch the app unseen. */
+export function createServices(platform: Platform): Services {
+  const preferences = new PreferencesService(platform.preferenceStorage);
+  const localization = new LocalizationService(platform, preferences);
+  const appLock = new AppLockService(platform);
+  const account = new AccountService(platform);
+
+  const app = { platform, preferences, localization, appLock, account };
+  const session = createScope(
+    account.store,
+    (state) => state.account,
+    (signedInAccount) => startSession(app, signedInAccount),
+  );
+  void account.restoreSession();
+
+  return {
+    ...app,
+    session,
+    stop(): Promise<void> {
+      stopAll([session, appLock, localization]);
+      return account.stop();
+    },
+  };
+}
