@@ -46,7 +46,12 @@ export default defineConfig(
     },
   },
   { files: ['**/*.{js,cjs,mjs}'], languageOptions: { globals: globals.node } },
-  { files: TEST_FILES, languageOptions: { globals: globals.jest } },
+  {
+    files: TEST_FILES,
+    languageOptions: { globals: globals.jest },
+    // Playwright requires a destructuring pattern as a fixture's first parameter.
+    rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] },
+  },
   {
     files: ['**/*.{ts,mts,tsx}'],
     extends: [tseslint.configs.recommended],

@@ -1,0 +1,31 @@
+import type { LaunchOptions } from '@playwright/test';
+import which from 'which';
+
+function findChromium(): string {
+  const candidates = process.env.CHROMIUM_PATH
+    ? [process.env.CHROMIUM_PATH]
+    : ['chromium', 'chromium-browser', 'google-chrome'];
+  const executablePath = candidates
+    .map((name) => which.sync(name, { nothrow: true }))
+    .find(Boolean);
+  if (!executablePath) {
+    throw new Error(
+      `Found none of: ${candidates.join(', ')}. Install Chromium or set CHROMIUM_PATH.`,
+    );
+  }
+  return executablePath;
+}
+
+export const CHROMIUM_LAUNCH_OPTIONS: LaunchOptions = {
+  executablePath: findChromium(),
+  // A synthetic camera and microphone, and WebRTC between two pages over loopback.
+  args: [
+    '--use-fake-device-for-media-stream',
+    '--use-fake-ui-for-media-stream',
+    '--allow-loopback-in-peer-connection',
+    '--disable-features=WebRtcHideLocalIpsWithMdns',
+    '--autoplay-policy=no-user-gesture-required',
+    '--disable-gpu',
+    '--disable-quic',
+  ],
+};

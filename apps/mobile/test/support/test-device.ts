@@ -1,0 +1,61 @@
+import { createStore } from 'zustand/vanilla';
+import { AdjustableClock } from '../../dev/stand-ins/adjustable-clock';
+import { createDevConfig } from '../../dev/stand-ins/dev-config';
+import { FakeDeviceAuthentication } from '../../dev/stand-ins/fake-device-authentication';
+import { FakePermissions } from '../../dev/stand-ins/fake-permissions';
+import { createImmediateLayout } from '../../dev/stand-ins/immediate-layout';
+import type { Platform } from '../../src/platform';
+import type { AppState, DeviceLocale, NetworkState } from '../../src/platform/device';
+import type { AppProcess } from './app-process';
+import { MemoryDatabaseStorage } from './fakes/memory-database-storage';
+import { MemoryStorage } from './fakes/memory-storage';
+
+/** A phone's hardware and operating system. Its fields outlive the app's process. */
+export class TestDevice {
+  readonly clock = new AdjustableClock();
+
+  readonly secureStorage = new MemoryStorage();
+  readonly preferenceStorage = new MemoryStorage();
+  readonly databaseStorage = new MemoryDatabaseStorage();
+
+  readonly network = createStore<NetworkState>(() => ({ isConnected: true, isWifi: true }));
+  readonly appState = createStore<AppState>(() => ({ status: 'active' }));
+  readonly deviceLocale = createStore<DeviceLocale>(() => ({
+    languageTags: ['en-US'],
+    uses24HourClock: false,
+    timeZone: 'UTC',
+  }));
+
+  readonly deviceAuthentication = new FakeDeviceAuthentication();
+  readonly permissions = new FakePermissions();
+
+  createPlatform(appProcess: AppProcess): Platform {
+    const config = createDevConfig(appProcess.link.url);
+    const clock = appProcess.guardClock(this.clock);
+    return {
+      config,
+      clock,
+
+      secureStorage: appProcess.guardStorage(this.secureStorage),
+      preferenceStorage: appProcess.guardStorage(this.preferenceStorage),
+      databaseStorage: appProcess.guardStorage(this.databaseStorage),
+
+      network: this.network,
+      appState: this.appState,
+      deviceLocale: this.deviceLocale,
+      layout: createImmediateLayout(),
+
+      clipboard: { copyText: async () => undefined },
+      externalApps: { shareText: async () => undefined, openUrl: async () => undefined },
+      deviceAuthentication: this.deviceAuthentication,
+      haptics: { playEffect: () => undefined },
+      permissions: this.permissions,
+    };
+  }
+
+  /** The keychain survives, as it does on iOS. */
+  uninstallApp(): void {
+    this.preferenceStorage.items.clear();
+    this.databaseStorage.files.clear();
+  }
+}
