@@ -41,11 +41,11 @@ export type DeliverySetting = 'batteryExemption' | 'fullScreenCalls';
  */
 export interface Push {
   transport: ApnsTransport | StreamTransport;
-  /** Payloads that arrived with no listener are replayed to the next one. */
   subscribeToPayloads(listener: (payload: PushPayload) => void): Unsubscribe;
   /** Reports taps on a notification while the app runs. A launch opens the chat anyway. */
   subscribeToTaps(listener: () => void): Unsubscribe;
-  /** Removes the message notification. Ongoing call and service notifications stay. */
+  showMissedCall(text: string): Promise<void>;
+  /** Removes the message and missed call notifications. Ongoing notifications stay. */
   clearNotifications(): Promise<void>;
   /** Whether each setting is granted. A setting that this phone does not have is absent. */
   getDeliverySettings(): Promise<Partial<Record<DeliverySetting, boolean>>>;
