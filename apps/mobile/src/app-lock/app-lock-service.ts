@@ -1,6 +1,5 @@
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
-
 import type { Platform } from '../platform';
 import type { AuthenticationResult } from '../platform/app-lock';
 import { logError } from '../utils/errors';
@@ -17,7 +16,7 @@ type AppLockSettings = z.infer<typeof settingsSchema>;
 
 export interface AppLockState extends AppLockSettings {
   isLoaded: boolean;
-  /** Also true until the settings are loaded. */
+  /** Also true until the settings are loaded, and while the phone itself is locked. */
   isLocked: boolean;
 }
 
@@ -37,24 +36,32 @@ export class AppLockService {
     isEnabled: false,
     delayMs: 0,
   }));
-  readonly stop: Unsubscribe;
+  private readonly subscriptions: Unsubscribe[];
+  private isAppLocked = true;
   /** When the app last left the foreground unlocked. */
   private backgroundedAt: { wallTime: number; monotonicTime: number } | null = null;
   private isAuthenticating = false;
 
   constructor(private readonly platform: AppLockPlatform) {
-    this.stop = platform.appState.subscribe(({ status }) => {
-      if (status === 'active') this.unlockWithinDelay();
-      // Android's passcode prompt is another activity, which sends the app to the background.
-      else if (!this.isAuthenticating) this.lockInBackground();
-    });
+    this.subscriptions = [
+      platform.appState.subscribe(({ status }) => {
+        if (status === 'active') this.unlockWithinDelay();
+        // Android's passcode prompt is another activity, which sends the app to the background.
+        else if (!this.isAuthenticating) this.lockInBackground();
+      }),
+      platform.deviceAuthentication.deviceLock.subscribe(() => this.setAppLocked(this.isAppLocked)),
+    ];
     void this.loadSettings();
+  }
+
+  stop(): void {
+    for (const unsubscribe of this.subscriptions) unsubscribe();
   }
 
   async unlockApp(promptText: string): Promise<AuthenticationResult> {
     const result = await this.authenticateUser(promptText);
     // Only someone who knows the phone's passcode can remove it, and no prompt is possible after.
-    if (result === 'success' || result === 'unavailable') this.store.setState({ isLocked: false });
+    if (result === 'success' || result === 'unavailable') this.setAppLocked(false);
     if (result === 'unavailable') await this.saveSettings({ isEnabled: false });
     return result;
   }
@@ -83,15 +90,21 @@ export class AppLockService {
     }
   }
 
+  private setAppLocked(isAppLocked: boolean): void {
+    this.isAppLocked = isAppLocked;
+    const { deviceLock } = this.platform.deviceAuthentication;
+    this.store.setState({ isLocked: isAppLocked || deviceLock.getState().isLocked });
+  }
+
   private lockInBackground(): void {
     const { appState, clock } = this.platform;
-    const { isEnabled, isLocked } = this.store.getState();
-    if (!isEnabled || isLocked || appState.getState().status !== 'background') return;
+    const { isEnabled } = this.store.getState();
+    if (!isEnabled || this.isAppLocked || appState.getState().status !== 'background') return;
     this.backgroundedAt = {
       wallTime: clock.getWallTime(),
       monotonicTime: clock.getMonotonicTime(),
     };
-    this.store.setState({ isLocked: true });
+    this.setAppLocked(true);
   }
 
   private unlockWithinDelay(): void {
@@ -105,7 +118,7 @@ export class AppLockService {
     this.backgroundedAt = null;
     const { delayMs } = this.store.getState();
     if (elapsedTimes.every((elapsedMs) => elapsedMs >= 0 && elapsedMs < delayMs)) {
-      this.store.setState({ isLocked: false });
+      this.setAppLocked(false);
     }
   }
 
@@ -127,6 +140,7 @@ export class AppLockService {
       // A failed read must not switch the lock off.
       this.store.setState({ isEnabled: true });
     }
-    this.store.setState(({ isEnabled }) => ({ isLoaded: true, isLocked: isEnabled }));
+    this.setAppLocked(this.store.getState().isEnabled);
+    this.store.setState({ isLoaded: true });
   }
 }

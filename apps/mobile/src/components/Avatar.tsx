@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
-
 import { AVATAR_RADIUS_RATIO, themes } from '../theme';
 import { Text } from './Text';
 

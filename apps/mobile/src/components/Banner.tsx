@@ -1,7 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-
 import { createThemedStyles, iconSizes, sizes, spacing } from '../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';

@@ -1,7 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-
 import { iconSizes, radii, sizes, spacing, useTheme, type ColorName } from '../theme';
 import { Icon } from './Icon';
 import { Spinner } from './Spinner';
@@ -15,7 +14,7 @@ const VARIANT_COLORS = {
   secondary: { fill: 'transparent', outline: 'border', content: 'textPrimary' },
   destructive: { fill: 'danger', outline: 'danger', content: 'white' },
   text: { fill: 'transparent', outline: 'transparent', content: 'textAccent' },
-  destructiveText: { fill: 'transparent', outline: 'transparent', content: 'textError' },
+  destructiveText: { fill: 'transparent', outline: 'border', content: 'textError' },
 } satisfies Record<string, ButtonColors>;
 
 function getDisabledColors({ fill, outline }: ButtonColors): ButtonColors {

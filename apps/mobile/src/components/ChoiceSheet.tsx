@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-
 import { ChoiceList, type ChoiceListProps } from './ChoiceList';
 import { Sheet, type SheetProps } from './Sheet';
 

@@ -1,7 +1,6 @@
 import { useEffect, useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { OtpInput, type OtpInputRef } from 'react-native-otp-entry';
-
 import { useLeftToRightRow } from '../hooks/use-localization';
 import {
   createThemedStyles,

@@ -1,6 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { useAsyncAction } from '../hooks/use-async-action';
 import { Button } from './Button';
 import { ErrorText } from './ErrorText';
@@ -12,7 +11,7 @@ interface ConfirmSheetProps extends Pick<SheetProps, 'isOpen' | 'onClose' | 'des
   cancelLabel?: string;
   isDestructive?: boolean;
   /** The sheet closes when this resolves, and shows the error when it rejects. */
-  onConfirm: () => Promise<unknown> | void;
+  onConfirm: () => unknown;
   /** Shown above the buttons. */
   children?: ReactNode;
 }

@@ -1,7 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-
 import { AVATAR_RADIUS_RATIO, createThemedStyles, iconSizes, spacing } from '../theme';
 import { Headline } from './Headline';
 import { Icon } from './Icon';

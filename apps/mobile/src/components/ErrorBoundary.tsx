@@ -1,7 +1,6 @@
 import HeartCrack from 'lucide-react-native/icons/heart-crack';
 import { Component, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { logError } from '../utils/errors';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';

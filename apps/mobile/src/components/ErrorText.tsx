@@ -1,7 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-
 import { useAnnouncement } from '../hooks/use-announcement';
 import { iconSizes, spacing } from '../theme';
 import { Icon } from './Icon';

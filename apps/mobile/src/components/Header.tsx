@@ -4,7 +4,6 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-
 import { createThemedStyles, sizes, spacing } from '../theme';
 import { IconButton } from './IconButton';
 import { Text } from './Text';

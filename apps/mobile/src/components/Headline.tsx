@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-
 import { Text, useIsLatin, type TextProps } from './Text';
 
 const FULL_STOP = '.';

@@ -1,7 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-
 import { useLayoutDirection } from '../hooks/use-localization';
 import { ICON_STROKE_WIDTH, iconSizes, useTheme, type ColorName } from '../theme';
 

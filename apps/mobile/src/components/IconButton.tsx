@@ -1,5 +1,4 @@
 import type { ReactElement, ReactNode } from 'react';
-
 import { createThemedStyles, radii, sizes } from '../theme';
 import { Icon, type IconProps } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';

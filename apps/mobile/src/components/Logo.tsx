@@ -1,7 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { G, Path } from 'react-native-svg';
-
 import { useTheme } from '../theme';
 
 export const LOGO_PATHS = {

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { useServices } from '../hooks/use-services';
 import type { PermissionName } from '../platform/permissions';
 import { ConfirmSheet } from './ConfirmSheet';

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-
 import { createThemedStyles, radii } from '../theme';
 
 interface ProgressBarProps {

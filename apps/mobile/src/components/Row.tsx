@@ -2,7 +2,6 @@ import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-
 import { createThemedStyles, iconSizes, sizes, spacing } from '../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';

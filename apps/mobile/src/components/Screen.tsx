@@ -2,7 +2,6 @@ import { NavigationContext } from '@react-navigation/native';
 import { use, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { StatusBar, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-
 import { createThemedStyles, useTheme } from '../theme';
 
 interface ScreenProps {

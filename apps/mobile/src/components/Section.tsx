@@ -1,6 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-
 import { spacing } from '../theme';
 import { Text } from './Text';
 

@@ -13,7 +13,6 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
-
 import { useBackButton } from '../hooks/use-back-button';
 import { createThemedStyles, durations, radii, spacing } from '../theme';
 import { Headline } from './Headline';

@@ -9,7 +9,6 @@ import {
   type ReactNode,
 } from 'react';
 import { StyleSheet, View } from 'react-native';
-
 import { ServicesContext, useServiceScopes } from '../hooks/use-services';
 import { ThemeProvider, useTheme } from '../theme';
 

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
-
 import { useTheme, type ColorName } from '../theme';
 
 interface SpinnerProps {

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
-
 import { useLayoutDirection } from '../hooks/use-localization';
 import { useServices } from '../hooks/use-services';
 import { createThemedStyles, durations, radii } from '../theme';

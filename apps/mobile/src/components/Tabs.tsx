@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-
 import { createThemedStyles, sizes, spacing } from '../theme';
 import type { Choice } from './ChoiceList';
 import { Text } from './Text';

@@ -4,7 +4,6 @@ import {
   type TextProps as NativeTextProps,
   type TextStyle,
 } from 'react-native';
-
 import { useLanguage, useLayoutDirection } from '../hooks/use-localization';
 import {
   getTextStyle,

@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
-
 import { createThemedStyles, radii, sizes, spacing, useTheme } from '../theme';
 import { ErrorText } from './ErrorText';
 import { Text, useTextStyle } from './Text';

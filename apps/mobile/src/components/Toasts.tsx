@@ -1,11 +1,10 @@
+import type { LucideIcon } from 'lucide-react-native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
-
 import { announceText } from '../hooks/use-announcement';
 import { createThemedStyles, iconSizes, radii, sizes, spacing } from '../theme';
 import { Icon } from './Icon';

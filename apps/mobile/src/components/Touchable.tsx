@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
-
 import { createThemedStyles } from '../theme';
 
 export interface TouchableProps extends Omit<PressableProps, 'style'> {

@@ -9,5 +9,7 @@ export {
 } from './use-localization';
 export { useNow } from './use-now';
 export { useOptionalStore } from './use-optional-store';
+export { usePartner } from './use-partner';
 export { usePermissionRequest } from './use-permission-request';
 export { useChat, useServices, useServiceScopes, useSession } from './use-services';
+export { useIsShortScreen } from './use-is-short-screen';

@@ -1,6 +1,5 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { getErrorText } from '../i18n/error-text';
 import { logError } from '../utils/errors';
 

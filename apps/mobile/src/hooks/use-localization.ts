@@ -1,6 +1,5 @@
 import type { ViewStyle } from 'react-native';
 import { useStore } from 'zustand';
-
 import type { Formatters } from '../i18n/formatters';
 import { LANGUAGES, type Language } from '../i18n/languages';
 import type { LayoutDirection } from '../platform/layout';

@@ -1,5 +1,4 @@
 import { useEffect, useState } from 'react';
-
 import { SECOND_MS } from '../utils/time';
 import { Timer } from '../utils/timer';
 import { useServices } from './use-services';

@@ -1,5 +1,4 @@
 import { useSyncExternalStore } from 'react';
-
 import type { ReadonlyStore, Unsubscribe } from '../utils/store';
 
 function skipSubscription(): Unsubscribe {

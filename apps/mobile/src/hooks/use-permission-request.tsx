@@ -1,5 +1,4 @@
 import { useCallback, useState, type ReactElement } from 'react';
-
 import { PermissionSheet, type ExplainedPermission } from '../components/PermissionSheet';
 import { useServices } from './use-services';
 

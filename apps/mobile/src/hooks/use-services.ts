@@ -1,5 +1,4 @@
 import { createContext, use } from 'react';
-
 import type { ChatServices, Services, SessionServices } from '../services';
 
 export interface ServiceScopes {

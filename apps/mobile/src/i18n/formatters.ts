@@ -1,6 +1,5 @@
 import dayjs from 'dayjs';
 import type { TFunction } from 'i18next';
-
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../utils/time';
 
 const DAYS_PER_WEEK = 7;
@@ -37,6 +36,11 @@ export function formatClockDuration(durationMs: number): string {
   const minutes = String(Math.floor(totalSeconds / 60) % 60);
   const seconds = String(totalSeconds % 60).padStart(2, '0');
   return (hours > 0 ? [hours, minutes.padStart(2, '0'), seconds] : [minutes, seconds]).join(':');
+}
+
+/** Like `formatClockDuration`, but rounds up, so that it shows "0:00" only at the deadline. */
+export function formatCountdown(remainingMs: number): string {
+  return formatClockDuration(Math.ceil(remainingMs / SECOND_MS) * SECOND_MS);
 }
 
 export function createFormatters(

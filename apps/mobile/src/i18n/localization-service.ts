@@ -3,7 +3,6 @@ import 'intl-pluralrules';
 
 import { createInstance, type i18n as I18n } from 'i18next';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-
 import type { Platform } from '../platform';
 import type { PreferencesService } from '../preferences/preferences-service';
 import { logError } from '../utils/errors';

@@ -1,5 +1,4 @@
 import type { ResourceKey } from 'i18next';
-
 import type { LanguageCode } from './languages';
 
 export type TranslationLoaders = Partial<

@@ -6,14 +6,19 @@ import type {
 
 /** Every route and its parameters. */
 export type RootStackParams = {
+  Launch: undefined;
+  StorageError: undefined;
+  SessionReplaced: undefined;
   Welcome: undefined;
   Email: undefined;
   SignInCode: { email: string };
   Name: undefined;
   KeySetup: undefined;
   Pairing: undefined;
+  Paired: undefined;
 
-  Chat: undefined;
+  Chat: { messageId?: string } | undefined;
+  Search: undefined;
   SafetyCode: undefined;
   SafetyScanner: undefined;
 

@@ -1,6 +1,5 @@
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
-
 import type { KeyValueStorage } from '../platform/storage';
 import { logError } from '../utils/errors';
 

@@ -1,5 +1,4 @@
 import { createContext, use, type ReactElement, type ReactNode } from 'react';
-
 import { themes, type Theme, type ThemeName } from './tokens';
 
 const ThemeContext = createContext<Theme>(themes.brand);

@@ -1,5 +1,4 @@
 import { StyleSheet, type ImageStyle, type TextStyle, type ViewStyle } from 'react-native';
-
 import { useTheme } from './ThemeProvider';
 import type { Colors, ThemeName } from './tokens';
 

@@ -1,5 +1,4 @@
 import type { TextStyle } from 'react-native';
-
 import {
   fontFamilies,
   typeScale,

@@ -1,0 +1,27 @@
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, EmptyState, ScrollScreen } from '../../components';
+import { useServices } from '../../hooks';
+
+export function SessionReplacedScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { account } = useServices();
+  return (
+    <ScrollScreen
+      hasMargins={false}
+      footer={
+        <Button
+          label={t('onboarding.replaced.signIn')}
+          onPress={() => account.dismissSignOutReason()}
+        />
+      }
+    >
+      <EmptyState
+        icon={Smartphone}
+        title={t('onboarding.replaced.title')}
+        body={t('onboarding.replaced.body')}
+      />
+    </ScrollScreen>
+  );
+}
