@@ -1,0 +1,8 @@
+import { TurboModuleRegistry, type TurboModule } from 'react-native';
+
+export interface Spec extends TurboModule {
+  /** Starts or stops WebRTC's audio unit after CallKit has changed the audio session. */
+  setSessionActive(isActive: boolean): void;
+}
+
+export default TurboModuleRegistry.get<Spec>('TwonookCallAudio');
