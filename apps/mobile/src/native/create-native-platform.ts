@@ -4,9 +4,13 @@ import type { AppConfig } from '../platform/device';
 import { createClock } from './clock';
 import { createDatabaseStorage } from './database-storage';
 import { createClipboard, createExternalApps, createHaptics } from './device-actions';
+import { createDeviceAuthentication } from './device-authentication';
 import { createAppStateStore, createDeviceLocaleStore, createNetworkStore } from './device-state';
+import { createLayout } from './layout';
 import { createPermissions } from './permissions';
 import { createSecureStorage } from './secure-storage';
+import NativeAppLock from './specs/NativeAppLock';
+import NativeKeyguardAndroid from './specs/NativeKeyguardAndroid';
 
 export function createNativePlatform(config: AppConfig): Platform {
   const appState = createAppStateStore();
@@ -23,8 +27,14 @@ export function createNativePlatform(config: AppConfig): Platform {
     deviceLocale: createDeviceLocaleStore(appState),
 
     clipboard: createClipboard(),
+    deviceAuthentication: createDeviceAuthentication(
+      NativeAppLock,
+      NativeKeyguardAndroid,
+      appState,
+    ),
     externalApps: createExternalApps(),
     haptics: createHaptics(),
+    layout: createLayout(),
     permissions: createPermissions(),
   };
 }
