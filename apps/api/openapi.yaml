@@ -4,6 +4,214 @@ info:
   version: 1.0.0
   description: The HTTP API. Socket.IO payloads are among the schema components.
 paths:
+  /account:
+    get:
+      operationId: getAccount
+      tags:
+      - account
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Account'
+          description: ''
+        default:
+          description: A refusal.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+    patch:
+      operationId: updateAccount
+      tags:
+      - account
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AccountUpdate'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Account'
+          description: ''
+        default:
+          description: A refusal.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+    delete:
+      operationId: deleteAccount
+      description: Deletes the account with its keys, pair, envelopes and blobs.
+      tags:
+      - account
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: A refusal.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /auth/email:
+    post:
+      operationId: requestSignInCode
+      description: Sends a six-digit code, whether or not the address has an account.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SignInRequest'
+        required: true
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: A refusal.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /auth/session:
+    delete:
+      operationId: deleteSession
+      description: 'Signs out: revokes the token, closes its socket and removes its
+        push tokens.'
+      tags:
+      - auth
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: A refusal.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /auth/verify:
+    post:
+      operationId: verifySignInCode
+      description: Exchanges the code for a session token, and revokes the account's
+        previous token.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/VerifyRequest'
+        required: true
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Session'
+          description: ''
+        default:
+          description: A refusal.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /blobs/{key}:
+    get:
+      operationId: downloadBlob
+      description: Returns the ciphertext to a member of the uploader's pair, or `blob_missing`.
+      parameters:
+      - in: path
+        name: key
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - blobs
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/octet-stream:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          description: A refusal.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+    put:
+      operationId: uploadBlob
+      description: Stores at most 104,857,600 bytes of ciphertext. A key in use gives
+        `blob_exists`.
+      parameters:
+      - in: path
+        name: key
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - blobs
+      requestBody:
+        content:
+          application/octet-stream:
+            schema:
+              type: string
+              format: binary
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: A refusal.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+    delete:
+      operationId: deleteBlob
+      description: Deletes a blob that the account uploaded, or gives `blob_missing`.
+      parameters:
+      - in: path
+        name: key
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - blobs
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: A refusal.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
   /health:
     get:
       operationId: getHealth
@@ -23,16 +231,217 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ApiError'
+  /keys:
+    put:
+      operationId: registerDeviceKey
+      description: A new key deletes the envelopes addressed to the old one. A repeat
+        keeps its id.
+      tags:
+      - keys
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DeviceKeyRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DeviceKey'
+          description: ''
+        default:
+          description: A refusal.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /pair:
+    get:
+      operationId: getPair
+      description: Returns the active pair, or `not_paired`.
+      tags:
+      - pair
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Pair'
+          description: ''
+        default:
+          description: A refusal.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+    delete:
+      operationId: dissolvePair
+      description: Succeeds also without an active pair. Another active pair gives
+        `pair_changed`.
+      parameters:
+      - in: query
+        name: pairId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - pair
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: A refusal.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /pair/code:
+    post:
+      operationId: createPairingCode
+      description: Creates a code that is valid for 10 minutes, and invalidates the
+        previous one.
+      tags:
+      - pair
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PairingCode'
+          description: ''
+        default:
+          description: A refusal.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /pair/join:
+    post:
+      operationId: joinPair
+      tags:
+      - pair
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/JoinRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Pair'
+          description: ''
+        default:
+          description: A refusal.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
 components:
   schemas:
-    ApiError:
+    Account:
       type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        email:
+          type: string
+        locale:
+          enum:
+          - en
+          - ar
+          - cs
+          - da
+          - de
+          - el
+          - es
+          - fi
+          - fr
+          - he
+          - hi
+          - id
+          - it
+          - ja
+          - ko
+          - nl
+          - pl
+          - pt-BR
+          - ru
+          - sv
+          - tr
+          - uk
+          - vi
+          - zh-Hans
+          - zh-Hant
+          type: string
+          x-spec-enum-id: b9228cefb4055389
+        deviceKeyId:
+          type:
+          - integer
+          - 'null'
+          readOnly: true
+      required:
+      - deviceKeyId
+      - email
+      - id
+      - locale
+    AccountUpdate:
+      type: object
+      properties:
+        locale:
+          enum:
+          - en
+          - ar
+          - cs
+          - da
+          - de
+          - el
+          - es
+          - fi
+          - fr
+          - he
+          - hi
+          - id
+          - it
+          - ja
+          - ko
+          - nl
+          - pl
+          - pt-BR
+          - ru
+          - sv
+          - tr
+          - uk
+          - vi
+          - zh-Hans
+          - zh-Hant
+          type: string
+          x-spec-enum-id: b9228cefb4055389
+      required:
+      - locale
+    ApiError:
+      description: A refusal. `detail` is technical English for logs.
       properties:
         code:
           $ref: '#/components/schemas/ErrorCode'
         detail:
           type: string
-          description: Technical English, for logs.
         attemptsLeft:
           type: integer
         retryAfterSec:
@@ -40,8 +449,137 @@ components:
       required:
       - code
       - detail
-    ErrorCode:
+      type: object
+    Cursor:
+      description: A position among one sender's envelopes, ordered by key id and
+        then sequence number.
+      properties:
+        senderKeyId:
+          maximum: 4294967295
+          minimum: 0
+          type: integer
+        sequenceNumber:
+          maximum: 4294967295
+          minimum: 0
+          type: integer
+      required:
+      - senderKeyId
+      - sequenceNumber
+      type: object
+    DeviceKey:
+      type: object
+      properties:
+        publicKey:
+          type: string
+          contentEncoding: base64
+          description: X25519, 32 bytes.
+        signingPublicKey:
+          type: string
+          contentEncoding: base64
+          description: Ed25519, 32 bytes.
+        signature:
+          type: string
+          contentEncoding: base64
+          description: Ed25519, 64 bytes.
+        id:
+          type: integer
+      required:
+      - id
+      - publicKey
+      - signature
+      - signingPublicKey
+    DeviceKeyRequest:
+      type: object
+      properties:
+        publicKey:
+          type: string
+          contentEncoding: base64
+          description: X25519, 32 bytes.
+        signingPublicKey:
+          type: string
+          contentEncoding: base64
+          description: Ed25519, 32 bytes.
+        signature:
+          type: string
+          contentEncoding: base64
+          description: Ed25519, 64 bytes.
+      required:
+      - publicKey
+      - signature
+      - signingPublicKey
+    Envelope:
+      description: An envelope as its recipient gets it.
+      properties:
+        id:
+          format: uuid
+          type: string
+        pairId:
+          format: uuid
+          type: string
+        kind:
+          $ref: '#/components/schemas/EnvelopeKind'
+        senderKeyId:
+          maximum: 4294967295
+          minimum: 0
+          type: integer
+        recipientKeyId:
+          maximum: 4294967295
+          minimum: 0
+          type: integer
+        sequenceNumber:
+          maximum: 4294967295
+          minimum: 0
+          type: integer
+        nonce:
+          contentEncoding: base64
+          type: string
+        ciphertext:
+          contentEncoding: base64
+          type: string
+        blobKey:
+          format: uuid
+          type: string
+        senderId:
+          format: uuid
+          type: string
+        sentAt:
+          format: date-time
+          type: string
+      required:
+      - id
+      - pairId
+      - kind
+      - senderKeyId
+      - recipientKeyId
+      - sequenceNumber
+      - nonce
+      - ciphertext
+      - senderId
+      - sentAt
+      type: object
+    EnvelopeKind:
+      enum:
+      - message
+      - receipt
+      - typing
+      - unsend
+      - timer
+      - callSignal
+      - contentUpdate
+      - keyUpdate
+      title: EnvelopeKind
       type: string
+    ErrorAcknowledgement:
+      description: The acknowledgement of a refused socket event.
+      properties:
+        error:
+          $ref: '#/components/schemas/ApiError'
+      required:
+      - error
+      type: object
+    ErrorCode:
+      description: The stable reason for a refusal, which the app maps to translated
+        text.
       enum:
       - invalid_request
       - not_authenticated
@@ -73,10 +611,23 @@ components:
       - store_unavailable
       - call_not_found
       - call_ended
+      title: ErrorCode
+      type: string
+    Expiration:
+      description: Shortens the life of a message that the receipt's sender received.
+      properties:
+        envelopeId:
+          format: uuid
+          type: string
+        deleteAt:
+          format: date-time
+          type: string
+      required:
+      - envelopeId
+      - deleteAt
+      type: object
     Health:
       type: object
-      description: Fields are snake_case in Python, and camelCase in JSON and in the
-        OpenAPI file.
       properties:
         status:
           enum:
@@ -85,3 +636,290 @@ components:
           x-spec-enum-id: 1a8344f4f44a3351
       required:
       - status
+    JoinRequest:
+      type: object
+      properties:
+        code:
+          type: string
+          maxLength: 512
+      required:
+      - code
+    NewEnvelopesEvent:
+      description: The payload of `envelope:new`.
+      properties:
+        envelopes:
+          items:
+            $ref: '#/components/schemas/Envelope'
+          type: array
+      required:
+      - envelopes
+      type: object
+    OutgoingEnvelope:
+      description: The ciphertext is at most 96 KiB. Only kind `typing` has sequence
+        number 0.
+      properties:
+        id:
+          format: uuid
+          type: string
+        pairId:
+          format: uuid
+          type: string
+        kind:
+          $ref: '#/components/schemas/EnvelopeKind'
+        senderKeyId:
+          maximum: 4294967295
+          minimum: 0
+          type: integer
+        recipientKeyId:
+          maximum: 4294967295
+          minimum: 0
+          type: integer
+        sequenceNumber:
+          maximum: 4294967295
+          minimum: 0
+          type: integer
+        nonce:
+          contentEncoding: base64
+          type: string
+        ciphertext:
+          contentEncoding: base64
+          type: string
+        blobKey:
+          format: uuid
+          type: string
+        expirations:
+          items:
+            $ref: '#/components/schemas/Expiration'
+          maxItems: 500
+          type: array
+      required:
+      - id
+      - pairId
+      - kind
+      - senderKeyId
+      - recipientKeyId
+      - sequenceNumber
+      - nonce
+      - ciphertext
+      type: object
+    Pair:
+      type: object
+      description: A pair as one of its members sees it.
+      properties:
+        id:
+          type: string
+          format: uuid
+        status:
+          enum:
+          - active
+          - dissolved
+          type: string
+          x-spec-enum-id: 4e3de4ee8250df64
+        partner:
+          $ref: '#/components/schemas/Partner'
+      required:
+      - id
+      - partner
+      - status
+    PairChangedEvent:
+      type: object
+      description: 'The payload of `pair:changed`: after pairing, unpairing, a deletion
+        or a key change.'
+      properties:
+        pair:
+          oneOf:
+          - $ref: '#/components/schemas/Pair'
+          - type: 'null'
+      required:
+      - pair
+    PairingCode:
+      type: object
+      properties:
+        code:
+          type: string
+        expiresAt:
+          type: string
+          format: date-time
+        expiresInSec:
+          type: integer
+          readOnly: true
+          description: For a countdown that does not depend on the phone's clock.
+      required:
+      - code
+      - expiresAt
+      - expiresInSec
+    Partner:
+      type: object
+      properties:
+        accountId:
+          type: string
+          format: uuid
+        email:
+          type: string
+        deviceKey:
+          $ref: '#/components/schemas/DeviceKey'
+      required:
+      - accountId
+      - deviceKey
+      - email
+    PresenceEvent:
+      type: object
+      description: 'The payload of `presence`: whether the partner has an open socket.'
+      properties:
+        online:
+          type: boolean
+      required:
+      - online
+    SendRequest:
+      description: The payload of `envelope:send`. Its ciphertexts total at most 512
+        KiB.
+      properties:
+        envelopes:
+          items:
+            $ref: '#/components/schemas/OutgoingEnvelope'
+          maxItems: 100
+          minItems: 1
+          type: array
+      required:
+      - envelopes
+      type: object
+    SendResponse:
+      description: The acknowledgement of `envelope:send`. `error` is for the first
+        envelope with no result.
+      properties:
+        results:
+          items:
+            $ref: '#/components/schemas/SendResult'
+          type: array
+        error:
+          $ref: '#/components/schemas/ApiError'
+      required:
+      - results
+      type: object
+    SendResult:
+      description: An accepted envelope, and the acknowledgement of `envelope:unsend`.
+      properties:
+        id:
+          format: uuid
+          type: string
+        sentAt:
+          format: date-time
+          type: string
+      required:
+      - id
+      - sentAt
+      type: object
+    Session:
+      type: object
+      properties:
+        token:
+          type: string
+        accountId:
+          type: string
+          format: uuid
+      required:
+      - accountId
+      - token
+    SignInRequest:
+      type: object
+      properties:
+        email:
+          type: string
+          maxLength: 512
+        locale:
+          enum:
+          - en
+          - ar
+          - cs
+          - da
+          - de
+          - el
+          - es
+          - fi
+          - fr
+          - he
+          - hi
+          - id
+          - it
+          - ja
+          - ko
+          - nl
+          - pl
+          - pt-BR
+          - ru
+          - sv
+          - tr
+          - uk
+          - vi
+          - zh-Hans
+          - zh-Hant
+          type: string
+          x-spec-enum-id: b9228cefb4055389
+          default: en
+      required:
+      - email
+    SyncRequest:
+      description: The payload of `envelope:sync`. `cursor` confirms receipt; `pageAfter`
+        only skips.
+      properties:
+        pairId:
+          format: uuid
+          type: string
+        cursor:
+          anyOf:
+          - $ref: '#/components/schemas/Cursor'
+          - type: 'null'
+        pageAfter:
+          anyOf:
+          - $ref: '#/components/schemas/Cursor'
+          - type: 'null'
+      required:
+      - pairId
+      - cursor
+      type: object
+    SyncResponse:
+      description: The acknowledgement of `envelope:sync`.
+      properties:
+        envelopes:
+          items:
+            $ref: '#/components/schemas/Envelope'
+          type: array
+        hasMore:
+          type: boolean
+        serverTime:
+          format: date-time
+          type: string
+      required:
+      - envelopes
+      - hasMore
+      - serverTime
+      type: object
+    UnsendRequest:
+      description: The payload of `envelope:unsend`. `envelope` is the encrypted notice,
+        of kind `unsend`.
+      properties:
+        targetEnvelopeId:
+          format: uuid
+          type: string
+        envelope:
+          $ref: '#/components/schemas/OutgoingEnvelope'
+      required:
+      - targetEnvelopeId
+      - envelope
+      type: object
+    VerifyRequest:
+      type: object
+      properties:
+        email:
+          type: string
+          maxLength: 512
+        code:
+          type: string
+          maxLength: 512
+      required:
+      - code
+      - email
+  securitySchemes:
+    sessionToken:
+      type: http
+      scheme: bearer

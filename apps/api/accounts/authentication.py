@@ -1,4 +1,6 @@
 import hashlib
+from datetime import datetime
+from typing import Protocol, TypeVar
 
 from drf_spectacular.extensions import OpenApiAuthenticationExtension
 from rest_framework.authentication import BaseAuthentication
@@ -10,11 +12,19 @@ from core.errors import ApiError, ErrorCode
 from core.rate_limits import enforce_rate_limit
 
 
+class SessionState(Protocol):
+    @property
+    def replaced_at(self) -> datetime | None: ...
+
+
+AnySession = TypeVar("AnySession", bound=SessionState)
+
+
 def hash_token(token: str) -> str:
     return hashlib.sha256(token.encode()).hexdigest()
 
 
-def require_active_session(session: Session | None) -> Session:
+def require_active_session(session: AnySession | None) -> AnySession:
     if session is None:
         raise ApiError(ErrorCode.NOT_AUTHENTICATED, "The token belongs to no session.")
     if session.replaced_at is not None:

@@ -1,3 +1,5 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from blobs.views import BlobView
+
+urlpatterns = [path("blobs/<uuid:key>", BlobView.as_view())]

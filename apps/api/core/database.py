@@ -1,14 +1,24 @@
 from collections.abc import Callable
-from typing import Any, ParamSpec, TypeVar
+from typing import Any, ParamSpec, TypeVar, cast
 
 from asgiref.sync import sync_to_async
 from django.db import connection
 from django.db.models import QuerySet
+from psycopg_pool import ConnectionPool
 
 Parameters = ParamSpec("Parameters")
 Result = TypeVar("Result")
 
 DELETE_BATCH_SIZE = 1000
+
+
+def get_pool() -> ConnectionPool:
+    return cast(ConnectionPool, connection.pool)  # type: ignore[attr-defined]
+
+
+def release_connection() -> None:
+    """Return this thread's connection to the pool. The next query takes one again."""
+    connection.close()
 
 
 async def run_in_thread(
@@ -20,7 +30,7 @@ async def run_in_thread(
         try:
             return function(*args, **kwargs)
         finally:
-            connection.close()
+            release_connection()
 
     return await sync_to_async(run_function, thread_sensitive=False)()
 

@@ -9,28 +9,14 @@ from drf_spectacular.generators import SchemaGenerator
 from drf_spectacular.openapi import AutoSchema
 from rest_framework.views import APIView
 
-from core.errors import ErrorCode
+from core.payloads import ErrorAcknowledgement
 
 Schema = dict[str, Any]
 
-ERROR_COMPONENTS = {
-    "ApiError": {
-        "type": "object",
-        "properties": {
-            "code": {"$ref": "#/components/schemas/ErrorCode"},
-            "detail": {"type": "string", "description": "Technical English, for logs."},
-            "attemptsLeft": {"type": "integer"},
-            "retryAfterSec": {"type": "integer"},
-        },
-        "required": ["code", "detail"],
-    },
-    "ErrorCode": {"type": "string", "enum": [code.value for code in ErrorCode]},
-}
+SOCKET_PAYLOADS = [ErrorAcknowledgement]
 
 
 def add_error_responses(result: Schema, **kwargs: Any) -> Schema:
-    schemas = result["components"]["schemas"] | ERROR_COMPONENTS
-    result["components"]["schemas"] = dict(sorted(schemas.items()))
     for operations in result["paths"].values():
         for operation in operations.values():
             operation["responses"]["default"] = {

@@ -6,9 +6,9 @@ from pydantic.alias_generators import to_camel
 from rest_framework import serializers
 
 
+# Fields are snake_case in Python, and camelCase in JSON and in the OpenAPI file. A docstring here
+# would become the description of every component.
 class CamelCaseSerializer(serializers.Serializer[Any]):
-    """Fields are snake_case in Python, and camelCase in JSON and in the OpenAPI file."""
-
     def get_fields(self) -> dict[str, Any]:
         fields = {}
         for name, field in super().get_fields().items():

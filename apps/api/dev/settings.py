@@ -12,13 +12,11 @@ PUBLIC_URL = env.str("PUBLIC_URL", default="http://localhost:8000")
 # The Android emulator reaches its host at 10.0.2.2.
 ALLOWED_HOSTS = [*ALLOWED_HOSTS, "localhost", "127.0.0.1", "[::1]", "10.0.2.2"]
 
-INSTALLED_APPS = [*INSTALLED_APPS, "corsheaders", "dev"]
-MIDDLEWARE = ["corsheaders.middleware.CorsMiddleware", *MIDDLEWARE]
+INSTALLED_APPS = [*INSTALLED_APPS, "dev"]
+UVICORN_APPLICATION = "dev.asgi:application"
 ROOT_URLCONF = "dev.urls"
 
 SOCKET_ORIGIN_PATTERNS = [r"^http://(localhost|127\.0\.0\.1|\[::1\]|10\.0\.2\.2)(:\d+)?$"]
-CORS_ALLOWED_ORIGIN_REGEXES = SOCKET_ORIGIN_PATTERNS
-CORS_EXPOSE_HEADERS = ["Retry-After"]
 
 DATABASE_URL = env.str("DATABASE_URL", default="postgres:///twonook_dev")
 DATABASES = build_databases(DATABASE_URL, env.int("DATABASE_POOL_SIZE", default=5))

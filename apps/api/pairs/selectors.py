@@ -22,3 +22,8 @@ def get_membership(account_id: UUID, pair_id: UUID | None = None) -> Membership:
 def require_active_pair(pair_id: UUID, active_pair_id: UUID | None) -> None:
     if pair_id != active_pair_id:
         raise ApiError(ErrorCode.PAIR_CHANGED, f"pairId {pair_id} is not the active pair.")
+
+
+def find_partner_id(account_id: UUID) -> UUID | None:
+    memberships = Membership.objects.filter(account_id=account_id)
+    return memberships.values_list("partner_id", flat=True).first()

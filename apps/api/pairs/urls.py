@@ -1,3 +1,9 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from pairs import views
+
+urlpatterns = [
+    path("pair", views.PairView.as_view()),
+    path("pair/code", views.PairingCodeView.as_view()),
+    path("pair/join", views.JoinView.as_view()),
+]

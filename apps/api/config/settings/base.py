@@ -42,6 +42,25 @@ MIDDLEWARE = [
 ROOT_URLCONF = "config.urls"
 APPEND_SLASH = False
 
+UVICORN_APPLICATION = "config.asgi:application"
+# Well above the largest valid request, so that a slightly larger one gets a coded refusal.
+SOCKET_MAX_FRAME_BYTES = 2 * 1024**2
+UVICORN_OPTIONS: dict[str, Any] = {
+    "loop": "uvloop",
+    "http": "httptools",
+    "ws": "websockets-sansio",
+    "ws_max_size": SOCKET_MAX_FRAME_BYTES,
+    # Ciphertext does not compress.
+    "ws_per_message_deflate": False,
+    "lifespan": "on",
+    # Longer than the proxy's and the clients' idle timeouts, so they never reuse a closing socket.
+    "timeout_keep_alive": 75,
+    "timeout_graceful_shutdown": 5,
+    "server_header": False,
+    "access_log": False,
+    "log_config": None,
+}
+
 DATABASE_URL: str = env.str("DATABASE_URL", default="")
 DATABASES = build_databases(DATABASE_URL, env.int("DATABASE_POOL_SIZE", default=10))
 DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"

@@ -1,0 +1,3 @@
+from realtime.serializers import PairChangedEventSerializer, PresenceEventSerializer
+
+SOCKET_PAYLOADS = [PairChangedEventSerializer, PresenceEventSerializer]
