@@ -39,7 +39,7 @@ export function generateKemKeyPair(): KemKeyPair {
   return { publicKey: encodeBase64(publicKey), privateKey: encodeBase64(secretKey) };
 }
 
-export function deriveChain(kemSecret: Uint8Array, origin: ChainOrigin): Chain {
+function deriveChain(kemSecret: Uint8Array, origin: ChainOrigin): Chain {
   const { sessionKey, senderId, chainId, sequenceNumber } = origin;
   const label = encodeUtf8('twonook/chain/v1');
   const info = concatBytes(label, encodeUuid(senderId), encodeUint32(chainId));
