@@ -352,6 +352,106 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ApiError'
+  /push/apns-token:
+    put:
+      operationId: registerApnsToken
+      description: Registers an iPhone's alert or VoIP token, and removes it from
+        any other account.
+      tags:
+      - push
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ApnsToken'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: A refusal.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /push/stream-token:
+    post:
+      operationId: issueStreamToken
+      description: |-
+        Returns the session's bearer token for `GET /push/stream`, an Android phone's pushes.
+
+        That stream sends `message`, `ring` and `cancel` as Server-Sent Events, and replays those
+        that follow `Last-Event-ID`. The token authorizes nothing else.
+      tags:
+      - push
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StreamToken'
+          description: ''
+        default:
+          description: A refusal.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /subscription:
+    get:
+      operationId: getSubscription
+      description: Returns the entitlement. Unlike `GET /account`, it asks the store
+        about a stale one.
+      tags:
+      - subscription
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Entitlement'
+          description: ''
+        default:
+          description: A refusal.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+    put:
+      operationId: verifyPurchase
+      description: |-
+        Verifies a purchase with its store and binds it to the account.
+
+        Gives `purchase_invalid`, `purchase_pending`, `purchase_in_use` or `store_unavailable`.
+      tags:
+      - subscription
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PurchaseProof'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Entitlement'
+          description: ''
+        default:
+          description: A refusal.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
 components:
   schemas:
     Account:
@@ -450,6 +550,28 @@ components:
       - code
       - detail
       type: object
+    ApnsToken:
+      type: object
+      properties:
+        type:
+          enum:
+          - alert
+          - voip
+          type: string
+          x-spec-enum-id: 516798faa3472aa5
+        token:
+          type: string
+          pattern: ^[0-9a-fA-F]{16,512}$
+        environment:
+          enum:
+          - sandbox
+          - production
+          type: string
+          x-spec-enum-id: 1e8a9859ef5c2b8e
+      required:
+      - environment
+      - token
+      - type
     Cursor:
       description: A position among one sender's envelopes, ordered by key id and
         then sequence number.
@@ -507,6 +629,28 @@ components:
       - publicKey
       - signature
       - signingPublicKey
+    Entitlement:
+      type: object
+      properties:
+        status:
+          enum:
+          - none
+          - trial
+          - active
+          - expired
+          type: string
+          x-spec-enum-id: 29bf6eb416f2ff7f
+        expiresAt:
+          type:
+          - string
+          - 'null'
+          format: date-time
+        willRenew:
+          type: boolean
+      required:
+      - expiresAt
+      - status
+      - willRenew
     Envelope:
       description: An envelope as its recipient gets it.
       properties:
@@ -770,6 +914,23 @@ components:
           type: boolean
       required:
       - online
+    PurchaseProof:
+      type: object
+      properties:
+        store:
+          enum:
+          - apple
+          - google
+          type: string
+          x-spec-enum-id: 9e14524ad698e4af
+        token:
+          type: string
+          description: The App Store's transaction id, or Google Play's purchase token.
+          maxLength: 2000
+          pattern: ^[A-Za-z0-9_-][A-Za-z0-9._-]*$
+      required:
+      - store
+      - token
     SendRequest:
       description: The payload of `envelope:send`. Its ciphertexts total at most 512
         KiB.
@@ -858,6 +1019,13 @@ components:
           default: en
       required:
       - email
+    StreamToken:
+      type: object
+      properties:
+        token:
+          type: string
+      required:
+      - token
     SyncRequest:
       description: The payload of `envelope:sync`. `cursor` confirms receipt; `pageAfter`
         only skips.

@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from push.views import ApnsTokenView, StreamTokenView
+
+urlpatterns = [
+    path("push/apns-token", ApnsTokenView.as_view()),
+    path("push/stream-token", StreamTokenView.as_view()),
+]

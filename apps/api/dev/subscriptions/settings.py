@@ -1,1 +1,5 @@
 """Development overrides for the subscriptions app."""
+
+SUBSCRIPTION_STORE_CLIENTS = dict.fromkeys(
+    ["apple", "google"], "dev.subscriptions.store.DevStoreClient"
+)

@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from dev.subscriptions.views import PurchaseListView, PurchaseView
+
+urlpatterns = [
+    path("store/purchases", PurchaseListView.as_view()),
+    path("store/purchases/<slug:token>", PurchaseView.as_view()),
+]
