@@ -1,0 +1,98 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+import { ConfirmSheet, Logo, Text } from '../../components';
+import { useChat, usePartner, useServices } from '../../hooks';
+import { isPromptDue, markPromptAnswered } from '../../notifications/permission-prompt';
+import {
+  AVATAR_RADIUS_RATIO,
+  createThemedStyles,
+  radii,
+  sizes,
+  spacing,
+  ThemeProvider,
+  themes,
+} from '../../theme';
+import { logRejection } from '../../utils/errors';
+
+const APP_NAME = 'Twonook';
+const APP_ICON_SIZE = 40;
+
+/** Shows all that a notification reveals. */
+function SampleNotification(): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <View aria-hidden style={styles.sample}>
+      <View style={styles.appIcon}>
+        <ThemeProvider name="brand">
+          <Logo size={24} />
+        </ThemeProvider>
+      </View>
+      <View style={styles.texts}>
+        <Text variant="secondary" weight={600}>
+          {APP_NAME}
+        </Text>
+        <Text variant="secondary">{t('notifications.newMessage')}</Text>
+      </View>
+    </View>
+  );
+}
+
+/** Gives the reason before the system's prompt, which iOS shows only once. */
+export function NotificationPrompt(): ReactElement {
+  const { t } = useTranslation();
+  const { platform } = useServices();
+  const { store } = useChat().conversation;
+  const pairId = useStore(store, (record) => record.pairId);
+  const hasEnded = useStore(store, (record) => record.hasEnded);
+  const { name } = usePartner();
+  const [isDue, setIsDue] = useState(false);
+
+  useEffect(() => {
+    logRejection('Checking the notification prompt', isPromptDue(platform, pairId).then(setIsDue));
+  }, [platform, pairId]);
+
+  function handleClose(): void {
+    setIsDue(false);
+    logRejection('Saving the notification answer', markPromptAnswered(platform, pairId));
+  }
+
+  return (
+    <ConfirmSheet
+      isOpen={isDue && !hasEnded}
+      onClose={handleClose}
+      title={t('notifications.prompt.title')}
+      description={t('notifications.prompt.body', { name })}
+      confirmLabel={t('notifications.prompt.allow')}
+      cancelLabel={t('common.notNow')}
+      onConfirm={() => platform.permissions.requestPermission('notifications')}
+    >
+      <SampleNotification />
+    </ConfirmSheet>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  sample: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    marginBottom: spacing.sm,
+    padding: spacing.md,
+    borderRadius: radii.bubble,
+    borderWidth: sizes.border,
+    borderColor: colors.border,
+    backgroundColor: colors.pressed,
+  },
+  appIcon: {
+    width: APP_ICON_SIZE,
+    height: APP_ICON_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: APP_ICON_SIZE * AVATAR_RADIUS_RATIO,
+    backgroundColor: themes.brand.colors.background,
+  },
+  texts: { flex: 1 },
+}));

@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button, ErrorText, Text } from '../../components';
+import { OfferCard } from './OfferCard';
+import { PaywallLinks } from './PaywallLinks';
+import { useCheckout } from './use-checkout';
+import { useOffer } from './use-offer';
+
+interface PaywallCheckoutProps {
+  startRequestedCall: (() => void) | undefined;
+}
+
+export function PaywallCheckout({ startRequestedCall }: PaywallCheckoutProps): ReactElement {
+  const { t } = useTranslation();
+  const { offer, reloadOffer } = useOffer();
+  const { runningAction, outcome, runAction } = useCheckout(startRequestedCall);
+
+  const hasTrial = offer.status === 'ready' && offer.product.isTrialEligible;
+  const isWaiting = outcome === 'pending' || outcome === 'unverified';
+  const hasMessage = outcome !== null && outcome !== 'cancelled' && outcome !== 'unlocked';
+  const outcomeText = hasMessage ? t(`subscription.outcomes.${outcome}`) : null;
+  const canPurchase = offer.status === 'ready' && !isWaiting;
+
+  return (
+    <>
+      {canPurchase && <ErrorText text={outcomeText} />}
+      <OfferCard offer={offer} waitingText={isWaiting ? outcomeText : null} />
+      {offer.status === 'unavailable' ? (
+        <Button label={t('common.retry')} onPress={reloadOffer} />
+      ) : (
+        <Button
+          label={hasTrial ? t('subscription.startTrial') : t('subscription.subscribe')}
+          isLoading={runningAction === 'purchase'}
+          disabled={!canPurchase || runningAction === 'restore'}
+          onPress={() => runAction('purchase')}
+        />
+      )}
+      <View>
+        <Text variant="caption" color="textSecondary" isCentered>
+          {hasTrial ? t('subscription.trialTerms') : t('subscription.renewalTerms')}
+        </Text>
+        <PaywallLinks
+          canRestore={canPurchase && runningAction === null}
+          isRestoring={runningAction === 'restore'}
+          onRestore={() => runAction('restore')}
+        />
+      </View>
+    </>
+  );
+}
