@@ -3,7 +3,6 @@
 from config.settings.base import *
 from config.settings.builders import build_broker_options, build_databases, build_storages
 from config.settings.environment import BASE_DIR, env
-from dev.calls.settings import *
 from dev.push.settings import *
 from dev.subscriptions.settings import *
 

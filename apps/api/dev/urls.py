@@ -12,7 +12,6 @@ urlpatterns = [
     path("dev/clock", views.ClockView.as_view()),
     path("dev/cleanup", views.CleanupView.as_view()),
     path("dev/envelopes", views.StoredEnvelopesView.as_view()),
-    path("dev/", include("dev.calls.urls")),
     path("dev/", include("dev.push.urls")),
     path("dev/", include("dev.subscriptions.urls")),
 ]

@@ -1,1 +1,0 @@
-"""Development overrides for the calls app."""
