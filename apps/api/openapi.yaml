@@ -496,9 +496,14 @@ components:
           - integer
           - 'null'
           readOnly: true
+        entitlement:
+          allOf:
+          - $ref: '#/components/schemas/Entitlement'
+          readOnly: true
       required:
       - deviceKeyId
       - email
+      - entitlement
       - id
       - locale
     AccountUpdate:

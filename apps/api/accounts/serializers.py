@@ -1,8 +1,13 @@
+from typing import Any
+
+from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
 from accounts.locales import DEFAULT_LOCALE, LOCALES
 from accounts.models import Account, DeviceKey
 from core.serializers import Base64Field, CamelCaseSerializer
+from subscriptions.serializers import EntitlementSerializer, serialize_entitlement
+from subscriptions.services import find_entitlement
 
 # Typed values may carry spaces, punctuation or a display name, which the services remove.
 MAX_TYPED_LENGTH = 512
@@ -32,9 +37,14 @@ class AccountSerializer(CamelCaseSerializer):
     email = serializers.CharField()
     locale = serializers.ChoiceField(LOCALES)
     device_key_id = serializers.SerializerMethodField()
+    entitlement = serializers.SerializerMethodField()
 
     def get_device_key_id(self, account: Account) -> int | None:
         return DeviceKey.objects.filter(account=account).values_list("key_id", flat=True).first()
+
+    @extend_schema_field(EntitlementSerializer)
+    def get_entitlement(self, account: Account) -> dict[str, Any]:
+        return serialize_entitlement(find_entitlement(account))
 
 
 class DeviceKeyRequestSerializer(CamelCaseSerializer):
