@@ -41,19 +41,18 @@ export async function waitForChat(services: Services): Promise<ChatServices> {
   return chat;
 }
 
-/** Resolves when the partner's encrypted profile has arrived. */
+/** Resolves when the partner's encrypted name has arrived. */
 export async function waitForPartner(services: Services): Promise<void> {
   const chat = await waitForChat(services);
-  await waitForState(chat.conversation.store, (record) => record.partnerProfile);
+  await waitForState(chat.conversation.store, (record) => record.partnerProfile?.name);
 }
 
-/** Does what the onboarding screens do, with the code from the dev inbox. */
-export async function signIn(services: Services, { name, email }: TestLogin): Promise<void> {
+/** Signs in with the code from the dev inbox, and resolves when the device key is uploaded. */
+export async function signIn(services: Services, email: string): Promise<void> {
   await services.account.requestCode(email, 'en');
   const code = await new DevApi(services.platform.config.apiUrl).fetchSignInCode(email);
   await services.account.verifyCode(email, code);
 
   const session = await waitForSession(services);
-  await session.profile.updateProfile({ name });
   await waitForState(session.pairing.store, (pairing) => pairing.status !== 'loading');
 }

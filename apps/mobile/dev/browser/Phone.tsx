@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { App } from '../../src/App';
+import { SystemCallScreen } from './calls/SystemCallScreen';
 import { LockScreen } from './LockScreen';
 import type { PhoneControl } from './phone-control';
 import { SystemBars } from './SystemBars';
@@ -24,6 +25,7 @@ export function Phone({ control }: { control: PhoneControl }): ReactElement {
       {isLocked && (
         <LockScreen clock={clock} onUnlock={() => control.device.setState({ isLocked: false })} />
       )}
+      <SystemCallScreen control={control} />
       <SystemBars clock={clock} isOffline={isOffline} />
     </>
   );

@@ -2,16 +2,23 @@ import type { Platform } from '../../src/platform';
 import type { DeviceLocale } from '../../src/platform/device';
 import { AdjustableClock } from '../stand-ins/adjustable-clock';
 import { createDevConfig } from '../stand-ins/dev-config';
+import type { FakeCallAudio } from '../stand-ins/fake-call-audio';
+import type { FakeCallUi } from '../stand-ins/fake-call-ui';
 import { FakeDeviceAuthentication } from '../stand-ins/fake-device-authentication';
-import { createImmediateLayout } from '../stand-ins/immediate-layout';
 import { FakePermissions } from '../stand-ins/fake-permissions';
+import { createImmediateLayout } from '../stand-ins/immediate-layout';
 import { createLocalStorage, createWorkerDatabaseStorage } from './browser-storage';
+import type { BrowserWebRtc } from './calls/browser-webrtc';
+import { createCallStandIns } from './calls/create-call-stand-ins';
 import { deriveStore, type DeviceState, type DeviceStore } from './device-state';
 
 /** Narrows the members whose stand-ins have controls of their own. */
 export interface BrowserPlatform extends Platform {
   clock: AdjustableClock;
   permissions: FakePermissions;
+  callAudio: FakeCallAudio;
+  callUi: FakeCallUi;
+  webRtc: BrowserWebRtc;
   deviceAuthentication: FakeDeviceAuthentication;
 }
 
@@ -26,9 +33,11 @@ function selectDeviceLocale(state: DeviceState): DeviceLocale {
 export function createBrowserPlatform(phoneName: string, device: DeviceStore): BrowserPlatform {
   const config = createDevConfig(location.origin);
   const clock = new AdjustableClock(device.getState().clockOffsetMs);
+  const calls = createCallStandIns();
   return {
     config,
     clock,
+    ...calls,
 
     secureStorage: createLocalStorage(`${phoneName}/secure`),
     preferenceStorage: createLocalStorage(`${phoneName}/preferences`),

@@ -5,7 +5,7 @@ import {
   type Services,
   type SessionServices,
 } from '../../src/services';
-import { getChat, getSession, signIn, type TestLogin, waitForPartner } from '../test-logins';
+import { getChat, getSession, signIn, waitForPartner } from '../test-logins';
 import { type BrowserPlatform, createBrowserPlatform } from './create-browser-platform';
 import { createDeviceStore, type DeviceStore } from './device-state';
 
@@ -48,12 +48,14 @@ export class PhoneControl {
     }
   }
 
-  signIn(login: TestLogin): Promise<void> {
-    return signIn(this.services, login);
+  signIn(email: string): Promise<void> {
+    return signIn(this.services, email);
   }
 
-  waitForPartner(): Promise<void> {
-    return waitForPartner(this.services);
+  /** Sets the user's name, and resolves when the partner's name has arrived. */
+  async exchangeNames(name: string): Promise<void> {
+    await this.session.profile.updateProfile({ name });
+    await waitForPartner(this.services);
   }
 
   advanceClock(durationMs: number): void {

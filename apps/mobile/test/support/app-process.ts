@@ -1,4 +1,5 @@
 import type { Clock } from '../../src/platform/clock';
+import type { DatabaseStorage } from '../../src/platform/storage';
 import type { NetworkLink } from './network-link';
 
 /** One run of the app. After `kill`, it reaches no storage, timer or server again. */
@@ -16,6 +17,15 @@ export class AppProcess {
         if (typeof member !== 'function') return member;
         return this.isKilled ? () => new Promise(() => undefined) : member.bind(target);
       },
+    });
+  }
+
+  guardDatabaseStorage(storage: DatabaseStorage): DatabaseStorage {
+    return this.guardStorage<DatabaseStorage>({
+      hasDatabase: (name) => storage.hasDatabase(name),
+      openDatabase: async (name, hexKey) =>
+        this.guardStorage(await storage.openDatabase(name, hexKey)),
+      deleteDatabase: (name) => storage.deleteDatabase(name),
     });
   }
 

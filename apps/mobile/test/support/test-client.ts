@@ -92,8 +92,9 @@ export class TestClient {
     await this.launch();
   }
 
-  signIn(login = this.login): Promise<void> {
-    return signIn(this.services, login);
+  async signIn({ name, email } = this.login): Promise<void> {
+    await signIn(this.services, email);
+    await this.session.profile.updateProfile({ name });
   }
 
   /** Resolves when each side has the other's profile. */

@@ -1,12 +1,15 @@
 import { createStore } from 'zustand/vanilla';
 import { AdjustableClock } from '../../dev/stand-ins/adjustable-clock';
 import { createDevConfig } from '../../dev/stand-ins/dev-config';
+import { FakeCallAudio } from '../../dev/stand-ins/fake-call-audio';
+import { FakeCallUi } from '../../dev/stand-ins/fake-call-ui';
 import { FakeDeviceAuthentication } from '../../dev/stand-ins/fake-device-authentication';
 import { FakePermissions } from '../../dev/stand-ins/fake-permissions';
 import { createImmediateLayout } from '../../dev/stand-ins/immediate-layout';
 import type { Platform } from '../../src/platform';
 import type { AppState, DeviceLocale, NetworkState } from '../../src/platform/device';
 import type { AppProcess } from './app-process';
+import { FakeWebRtc } from './fakes/fake-webrtc';
 import { MemoryDatabaseStorage } from './fakes/memory-database-storage';
 import { MemoryStorage } from './fakes/memory-storage';
 
@@ -29,6 +32,10 @@ export class TestDevice {
   readonly deviceAuthentication = new FakeDeviceAuthentication();
   readonly permissions = new FakePermissions();
 
+  readonly callAudio = new FakeCallAudio();
+  readonly callUi = new FakeCallUi();
+  readonly webRtc = new FakeWebRtc();
+
   createPlatform(appProcess: AppProcess): Platform {
     const config = createDevConfig(appProcess.link.url);
     const clock = appProcess.guardClock(this.clock);
@@ -38,7 +45,7 @@ export class TestDevice {
 
       secureStorage: appProcess.guardStorage(this.secureStorage),
       preferenceStorage: appProcess.guardStorage(this.preferenceStorage),
-      databaseStorage: appProcess.guardStorage(this.databaseStorage),
+      databaseStorage: appProcess.guardDatabaseStorage(this.databaseStorage),
 
       network: this.network,
       appState: this.appState,
@@ -50,6 +57,10 @@ export class TestDevice {
       deviceAuthentication: this.deviceAuthentication,
       haptics: { playEffect: () => undefined },
       permissions: this.permissions,
+
+      callAudio: this.callAudio,
+      callUi: this.callUi,
+      webRtc: this.webRtc,
     };
   }
 

@@ -67,6 +67,8 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
       await phone.launch();
       await phone.advanceClock(server.clockOffsetMs);
       await phone.setDeviceState({ textSizePercent: readScreenVariant().text });
+      // Otherwise the app's request for this permission covers the chat after pairing.
+      await phone.setPermission('notifications', 'granted');
       return phone;
     });
     expect(uncaughtErrors, 'uncaught errors in the app').toEqual([]);

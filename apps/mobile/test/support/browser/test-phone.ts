@@ -73,20 +73,30 @@ export class TestPhone {
     await locator.click({ delay: LONG_PRESS_DURATION_MS });
   }
 
-  /** Signs in, sets the name and creates the keys through the services, without the screens. */
-  async signIn(): Promise<void> {
-    await this.page.evaluate((login) => window.phone.signIn(login), this.login);
+  async pasteText(field: Locator, text: string): Promise<void> {
+    await field.focus();
+    await this.page.evaluate((clipboardText) => navigator.clipboard.writeText(clipboardText), text);
+    await field.press('ControlOrMeta+V');
   }
 
+  /** Signs in through the services. An unpaired account is then on the pairing screen. */
+  async signIn(): Promise<void> {
+    await this.page.evaluate(async ({ name, email }) => {
+      await window.phone.signIn(email);
+      await window.phone.session.profile.updateProfile({ name });
+    }, this.login);
+  }
+
+  /** Pairs through the services, and resolves when both phones show the chat. Signs in if needed. */
   async pairWith(partner: TestPhone): Promise<void> {
+    await Promise.all([this.prepareToPair(), partner.prepareToPair()]);
     const { code } = await this.page.evaluate(() => window.phone.session.pairing.createCode());
-    await partner.page.evaluate(
-      (pairingCode) => window.phone.session.pairing.joinPair(pairingCode),
-      code,
-    );
-    await Promise.all(
-      [this, partner].map(({ page }) => page.evaluate(() => window.phone.waitForPartner())),
-    );
+    await partner.page.evaluate((text) => window.phone.session.pairing.joinPair(text), code);
+    await Promise.all([this.waitForChat(), partner.waitForChat()]);
+  }
+
+  getPairId(): Promise<string> {
+    return this.page.evaluate(() => window.phone.chat.conversation.store.getState().pairId);
   }
 
   /** Sends through the services, without the composer, and returns the message's id. */
@@ -116,5 +126,23 @@ export class TestPhone {
 
   async capture(name: string): Promise<void> {
     await captureScreen(this.page, name);
+  }
+
+  private async prepareToPair(): Promise<void> {
+    if (await this.page.evaluate(() => window.phone.services.session.getState() === null)) {
+      await this.page.evaluate((email) => window.phone.signIn(email), this.login.email);
+    } else {
+      // The pairing screen creates a code when it opens, which would replace an earlier one.
+      await this.page
+        .getByTestId('code-display')
+        .filter({ hasText: /\w/ })
+        .or(this.getField('pairing.codeLabel'))
+        .waitFor({ state: 'attached' });
+    }
+  }
+
+  private async waitForChat(): Promise<void> {
+    await this.page.evaluate((name) => window.phone.exchangeNames(name), this.login.name);
+    await this.getText('pairing.paired').waitFor({ state: 'hidden' });
   }
 }
