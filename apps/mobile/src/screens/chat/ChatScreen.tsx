@@ -1,0 +1,83 @@
+import { useCallback, useEffect, useRef, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { Screen } from '../../components';
+import type { Message } from '../../database/message';
+import { useServices } from '../../hooks';
+import type { ScreenProps } from '../../navigation/routes';
+import { Composer } from './composer/Composer';
+import { ChatBanners } from './header/ChatBanners';
+import { ChatHeader } from './header/ChatHeader';
+import { MessageList, type MessageListHandle } from './list/MessageList';
+import { PartnerLeftFooter } from './PartnerLeftFooter';
+import { MessageSheets, type MessageSheetsHandle } from './sheet/MessageSheets';
+import { useNewMessageAnnouncements, useRefusedUnsendNotice } from './use-chat-notices';
+import { useHasEnded } from './use-has-ended';
+import { useTrackedMessage } from './use-tracked-message';
+
+export function ChatScreen({ route, navigation }: ScreenProps<'Chat'>): ReactElement {
+  const { haptics } = useServices().platform;
+  const hasEnded = useHasEnded();
+  const listRef = useRef<MessageListHandle>(null);
+  const sheetsRef = useRef<MessageSheetsHandle>(null);
+  const [replyTarget, setReplyTarget] = useTrackedMessage();
+  const [editTarget, setEditTarget] = useTrackedMessage();
+  const requestedMessageId = route.params?.messageId;
+
+  useNewMessageAnnouncements();
+  useRefusedUnsendNotice();
+
+  useEffect(() => {
+    if (!requestedMessageId) return;
+    listRef.current?.showMessage(requestedMessageId);
+    navigation.setParams({ messageId: undefined });
+  }, [requestedMessageId, navigation]);
+
+  const startReply = useCallback(
+    (message: Message) => {
+      setEditTarget(null);
+      setReplyTarget(message);
+    },
+    [setEditTarget, setReplyTarget],
+  );
+
+  const openOptions = useCallback(
+    (message: Message) => {
+      haptics.playEffect('impact');
+      sheetsRef.current?.openOptions(message);
+    },
+    [haptics],
+  );
+
+  function handleSent(): void {
+    setReplyTarget(null);
+    listRef.current?.showSentMessage();
+  }
+
+  return (
+    <Screen>
+      <ChatHeader />
+      <ChatBanners />
+      {/* It pads only by the keyboard's overlap, so the keyboard replaces the bottom inset. */}
+      <KeyboardAvoidingView behavior="padding" style={styles.conversation}>
+        <MessageList ref={listRef} onReply={startReply} onOpenOptions={openOptions} />
+        {hasEnded ? (
+          <PartnerLeftFooter />
+        ) : (
+          <Composer
+            replyTarget={replyTarget}
+            editTarget={editTarget}
+            onCloseReply={() => setReplyTarget(null)}
+            onCloseEdit={() => setEditTarget(null)}
+            onSent={handleSent}
+          />
+        )}
+      </KeyboardAvoidingView>
+      <MessageSheets ref={sheetsRef} onReply={startReply} onEdit={setEditTarget} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  conversation: { flex: 1 },
+});

@@ -1,0 +1,122 @@
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import Check from 'lucide-react-native/icons/check';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Reply from 'lucide-react-native/icons/reply';
+import { useEffect, useRef, type ComponentRef, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TextInput, useWindowDimensions, View } from 'react-native';
+import { ErrorText, IconButton, Text, useTextStyle } from '../../../components';
+import { useFormatters, useLayoutDirection, usePartner } from '../../../hooks';
+import { MAX_BODY_LENGTH } from '../../../messaging/message-rules';
+import { createThemedStyles, sizes, spacing, typeScale, useTheme } from '../../../theme';
+import { getTextDirection } from '../bubble/bubble-layout';
+import { ComposerTarget } from './ComposerTarget';
+import { useComposer, type ComposerOptions } from './use-composer';
+
+/** Of the window's height. Longer text scrolls. */
+const MAX_INPUT_HEIGHT_RATIO = 0.19;
+const BUTTONS_WIDTH = 3 * sizes.touchTarget + spacing.xxl;
+const AVERAGE_CHARACTER_WIDTH = 0.6 * typeScale.body.fontSize;
+
+interface ComposerProps extends ComposerOptions {
+  onCloseReply: () => void;
+}
+
+export function Composer({ onCloseReply, ...options }: ComposerProps): ReactElement {
+  const { replyTarget, editTarget, onCloseEdit } = options;
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { colors, isDark } = useTheme();
+  const { formatNumber } = useFormatters();
+  const { width, height, fontScale } = useWindowDimensions();
+  const { text, excessCount, errorText, changeText, submitText } = useComposer(options);
+  const inputRef = useRef<ComponentRef<typeof TextInput>>(null);
+  const textStyle = useTextStyle('body', text);
+  const writingDirection = getTextDirection(text, useLayoutDirection());
+  const label = t('chat.placeholder', { name: usePartner().name });
+  // A multiline input wraps its placeholder instead of truncating it.
+  const isLabelShort = label.length * AVERAGE_CHARACTER_WIDTH * fontScale <= width - BUTTONS_WIDTH;
+  const isBlank = text.trim() === '';
+  const replyToId = replyTarget?.id;
+  const editedId = editTarget?.id;
+
+  useEffect(() => {
+    if (replyToId ?? editedId) inputRef.current?.focus();
+  }, [replyToId, editedId]);
+
+  return (
+    <View style={styles.composer}>
+      {editTarget && (
+        <ComposerTarget
+          icon={Pencil}
+          title={t('chat.editing')}
+          message={editTarget}
+          onClose={onCloseEdit}
+        />
+      )}
+      {replyTarget && !editTarget && (
+        <ComposerTarget icon={Reply} message={replyTarget} onClose={onCloseReply} />
+      )}
+      {errorText !== null && (
+        <View style={styles.error}>
+          <View style={styles.errorText}>
+            <ErrorText text={errorText} />
+          </View>
+          {excessCount > 0 && (
+            <Text variant="caption" color="textError" weight={600} isTabular>
+              {`${formatNumber(MAX_BODY_LENGTH + excessCount)}/${formatNumber(MAX_BODY_LENGTH)}`}
+            </Text>
+          )}
+        </View>
+      )}
+      <View style={styles.row}>
+        <TextInput
+          ref={inputRef}
+          testID="composer-input"
+          multiline
+          aria-label={label}
+          placeholder={isLabelShort ? label : t('chat.shortPlaceholder')}
+          placeholderTextColor={colors.textSecondary}
+          selectionColor={colors.accent}
+          cursorColor={colors.textAccent}
+          keyboardAppearance={isDark ? 'dark' : 'light'}
+          maxFontSizeMultiplier={2}
+          value={text}
+          onChangeText={changeText}
+          style={[
+            textStyle,
+            styles.input,
+            { writingDirection, maxHeight: height * MAX_INPUT_HEIGHT_RATIO },
+          ]}
+        />
+        <IconButton
+          isFilled
+          icon={editTarget ? Check : ArrowUp}
+          label={editTarget ? t('common.save') : t('chat.send')}
+          disabled={isBlank}
+          onPress={submitText}
+        />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  composer: { borderTopWidth: sizes.border, borderTopColor: colors.border },
+  error: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingTop: spacing.md,
+    paddingHorizontal: spacing.lg,
+  },
+  errorText: { flex: 1 },
+  row: { flexDirection: 'row', alignItems: 'flex-end', padding: spacing.sm },
+  input: {
+    flex: 1,
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: (sizes.touchTarget - typeScale.body.lineHeight) / 2,
+    color: colors.textPrimary,
+  },
+}));

@@ -1,0 +1,52 @@
+import ScanLine from 'lucide-react-native/icons/scan-line';
+import ShieldAlert from 'lucide-react-native/icons/shield-alert';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import type { DeviceKey } from '../../../api/types';
+import { Banner, showErrorToast } from '../../../components';
+import { useAsyncAction, useChat, useSession, usePartner } from '../../../hooks';
+import { useAppNavigation } from '../../../navigation/routes';
+import { useHasEnded } from '../use-has-ended';
+
+export function ChatBanners(): ReactElement | null {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { conversation, verification } = useChat();
+  const { name } = usePartner();
+  const hasEnded = useHasEnded();
+  const isOffline = useStore(useSession().socket.store, (state) => state.status === 'offline');
+  const isVerified = useStore(conversation.store, (record) => record.isPartnerVerified);
+  const pendingKey = useStore(conversation.store, (record) => record.pendingPartnerKey);
+  const keyAcceptance = useAsyncAction(
+    'acceptKey',
+    (key: DeviceKey) => verification.acceptKey(key),
+    showErrorToast,
+  );
+
+  if (hasEnded) return null;
+  return (
+    <>
+      {isOffline && <Banner icon={WifiOff} tone="status" text={t('common.waitingForNetwork')} />}
+      {pendingKey && (
+        <Banner
+          icon={ShieldAlert}
+          tone="warning"
+          text={t('chat.keyChange.prompt', { name })}
+          action={{
+            label: t('chat.keyChange.accept'),
+            onPress: () => keyAcceptance.run(pendingKey),
+          }}
+        />
+      )}
+      {!isVerified && !pendingKey && !isOffline && (
+        <Banner
+          icon={ScanLine}
+          text={t('chat.verifyPrompt', { name })}
+          action={{ label: t('chat.verify'), onPress: () => navigation.navigate('SafetyCode') }}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,83 @@
+import BadgeAlert from 'lucide-react-native/icons/badge-alert';
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+import { Avatar, Icon, Text, Touchable } from '../../../components';
+import { useChat, usePartner } from '../../../hooks';
+import { useAppNavigation } from '../../../navigation/routes';
+import { createThemedStyles, iconSizes, sizes, spacing } from '../../../theme';
+import { useHasEnded } from '../use-has-ended';
+import { ChatMenu } from './ChatMenu';
+import { HEADER_MAX_FONT_SCALE, PartnerStatus } from './PartnerStatus';
+
+export function ChatHeader(): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+  const { store } = useChat().conversation;
+  const isVerified = useStore(store, (record) => record.isPartnerVerified);
+  const { name, photo } = usePartner();
+  const hasEnded = useHasEnded();
+
+  return (
+    <View style={styles.header}>
+      <Touchable
+        accessibilityHint={t('chat.menu.safetyCode')}
+        disabled={hasEnded}
+        onPress={() => navigation.navigate('SafetyCode')}
+        style={styles.partner}
+      >
+        <Avatar name={name} photo={photo} />
+        <View style={styles.texts}>
+          <View style={styles.nameLine}>
+            <Text
+              variant="header"
+              numberOfLines={1}
+              maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
+              style={styles.name}
+            >
+              {name}
+            </Text>
+            <View
+              role="img"
+              aria-label={isVerified ? t('chat.verified') : t('chat.notVerified')}
+              testID={isVerified ? 'badge-verified' : 'badge-unverified'}
+            >
+              <Icon
+                icon={isVerified ? BadgeCheck : BadgeAlert}
+                size={iconSizes.sm}
+                color={isVerified ? 'textAccent' : 'textSecondary'}
+              />
+            </View>
+          </View>
+          {!hasEnded && <PartnerStatus isVerified={isVerified} />}
+        </View>
+      </Touchable>
+      <ChatMenu />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  header: {
+    minHeight: sizes.header,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingStart: spacing.lg,
+    paddingEnd: spacing.xs,
+    borderBottomWidth: sizes.border,
+    borderBottomColor: colors.border,
+  },
+  partner: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.xs,
+  },
+  texts: { flex: 1 },
+  nameLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs + spacing.xxs },
+  name: { flexShrink: 1 },
+}));

@@ -1,0 +1,161 @@
+import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
+import {
+  useCallback,
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useLayoutEffect,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+  type Ref,
+} from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View, type NativeScrollEvent } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useStore } from 'zustand';
+import { EmptyState } from '../../../components';
+import { useChat } from '../../../hooks';
+import { logRejection } from '../../../utils/errors';
+import type { MessageHandlers } from '../bubble/InteractiveBubble';
+import { JumpToLatestButton } from './JumpToLatestButton';
+import { buildListItems, type ListItem } from './list-items';
+import { MessageRow } from './MessageRow';
+import { useIsChatVisible } from './use-is-chat-visible';
+import { useListNavigation, type ListAnchor } from './use-list-navigation';
+import { useReadTracking } from './use-read-tracking';
+import { useUnreadDivider } from './use-unread-divider';
+
+/** Thresholds are fractions of the list's height. */
+const END_THRESHOLD = 0.2;
+const PAGING_THRESHOLD = 1;
+const VIEWABILITY_CONFIG = { viewAreaCoveragePercentThreshold: 5, minimumViewTime: 150 };
+/** Leaves some earlier messages in view above the anchor. */
+const ANCHOR_PARAMS = { viewOffset: -96 };
+
+export interface MessageListHandle {
+  /** Scrolls to the message, however old, and highlights it. */
+  showMessage: (messageId: string) => void;
+  showSentMessage: () => void;
+}
+
+interface MessageListProps extends Omit<MessageHandlers, 'onShowMessage'> {
+  ref: Ref<MessageListHandle>;
+}
+
+function getItemKey({ message }: ListItem): string {
+  return message.id;
+}
+
+function getItemType({ message }: ListItem): string {
+  return message.type;
+}
+
+/** Returns undefined for the end of the list. */
+function findAnchorIndex(items: readonly ListItem[], anchor: ListAnchor): number | undefined {
+  if (anchor.type === 'latest') return undefined;
+  const index = items.findIndex(({ message, startsUnread }) =>
+    anchor.type === 'message' ? message.id === anchor.id : startsUnread,
+  );
+  return index >= 0 ? index : undefined;
+}
+
+function isNearEnd({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent): boolean {
+  const distance = contentSize.height - contentOffset.y - layoutMeasurement.height;
+  return distance <= END_THRESHOLD * layoutMeasurement.height;
+}
+
+export function MessageList({ ref, onReply, onOpenOptions }: MessageListProps): ReactElement {
+  const { t } = useTranslation();
+  const { timeline } = useChat();
+  const { isLoaded, messages, hasOlder, hasNewer, unreadCount } = useStore(timeline.store);
+  const listRef = useRef<FlashListRef<ListItem>>(null);
+  const isAnimated = !useReducedMotion();
+  const isChatVisible = useIsChatVisible();
+  const [isAtEnd, setIsAtEnd] = useState(true);
+  const isAtLatest = isAtEnd && !hasNewer;
+  const { dividerSortKey, clearDivider } = useUnreadDivider(isChatVisible && isAtLatest);
+  const { anchor, listKey, highlightedId, showMessage, showLatest } = useListNavigation(listRef);
+  const items = useMemo(
+    () => buildListItems(messages, hasOlder, dividerSortKey),
+    [messages, hasOlder, dividerSortKey],
+  );
+  const handleViewableItemsChanged = useReadTracking(listRef, items, isChatVisible);
+
+  useEffect(() => timeline.setAtLatest(isAtLatest), [timeline, isAtLatest]);
+
+  // A backlog usually arrives just after the app opens. Following it to its end would skip it.
+  const scrollToDivider = useEffectEvent(() => {
+    const index = findAnchorIndex(items, { type: 'unread' });
+    if (isAtEnd && index !== undefined)
+      void listRef.current?.scrollToIndex({ index, ...ANCHOR_PARAMS });
+  });
+  useLayoutEffect(() => scrollToDivider(), [dividerSortKey]);
+
+  useImperativeHandle(ref, () => ({
+    showMessage,
+    showSentMessage(): void {
+      clearDivider();
+      showLatest();
+    },
+  }));
+
+  const renderItem = useCallback<ListRenderItem<ListItem>>(
+    ({ item }) => (
+      <MessageRow
+        {...item}
+        isHighlighted={item.message.id === highlightedId}
+        onReply={onReply}
+        onOpenOptions={onOpenOptions}
+        onShowMessage={showMessage}
+      />
+    ),
+    [highlightedId, onReply, onOpenOptions, showMessage],
+  );
+
+  if (items.length === 0) {
+    return (
+      <ScrollView contentContainerStyle={styles.empty}>
+        {isLoaded && <EmptyState title={t('chat.empty.title')} body={t('chat.empty.body')} />}
+      </ScrollView>
+    );
+  }
+  return (
+    <View style={styles.container}>
+      <FlashList
+        key={listKey}
+        ref={listRef}
+        testID="message-list"
+        data={items}
+        renderItem={renderItem}
+        keyExtractor={getItemKey}
+        getItemType={getItemType}
+        initialScrollIndex={findAnchorIndex(items, anchor)}
+        initialScrollIndexParams={
+          findAnchorIndex(items, anchor) === undefined ? null : ANCHOR_PARAMS
+        }
+        maintainVisibleContentPosition={{
+          startRenderingFromBottom: true,
+          autoscrollToBottomThreshold: hasNewer ? undefined : END_THRESHOLD,
+          animateAutoScrollToBottom: isAnimated,
+        }}
+        onStartReached={hasOlder ? () => logRejection('loadOlder', timeline.loadOlder()) : null}
+        onStartReachedThreshold={PAGING_THRESHOLD}
+        onEndReached={hasNewer ? () => logRejection('loadNewer', timeline.loadNewer()) : null}
+        onEndReachedThreshold={PAGING_THRESHOLD}
+        onScroll={({ nativeEvent }) => setIsAtEnd(isNearEnd(nativeEvent))}
+        viewabilityConfig={VIEWABILITY_CONFIG}
+        onViewableItemsChanged={handleViewableItemsChanged}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+      />
+      {!isAtLatest && <JumpToLatestButton unreadCount={unreadCount} onPress={showLatest} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+  empty: { flexGrow: 1 },
+});

@@ -1,0 +1,41 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { showErrorToast } from '../../components';
+import { announceText, useChat, useFormatters, useServices, usePartner } from '../../hooks';
+import { useAppNavigation } from '../../navigation/routes';
+import { describeMessage } from './message-text';
+
+/** Has the screen reader speak each message that arrives while the chat is showing. */
+export function useNewMessageAnnouncements(): void {
+  const { t } = useTranslation();
+  const { timeline } = useChat();
+  const { appLock } = useServices();
+  const navigation = useAppNavigation();
+  const formatters = useFormatters();
+  const partnerLabel = usePartner().name;
+
+  useEffect(
+    () =>
+      timeline.store.subscribe(({ messages, hasNewer, unreadCount }, previous) => {
+        const count = unreadCount - previous.unreadCount;
+        if (count <= 0 || !navigation.isFocused() || appLock.store.getState().isLocked) return;
+        const latest = messages.filter(({ fromMe, type }) => !fromMe && type !== 'system').at(-1);
+        announceText(
+          latest && count === 1 && !hasNewer
+            ? describeMessage(t, formatters, partnerLabel, latest)
+            : t('chat.unreadCount', { count }),
+        );
+      }),
+    [t, timeline, appLock, navigation, formatters, partnerLabel],
+  );
+}
+
+export function useRefusedUnsendNotice(): void {
+  const { t } = useTranslation();
+  const { unsendRefused } = useChat().delivery.sender;
+  const { name } = usePartner();
+  useEffect(
+    () => unsendRefused.subscribe(() => showErrorToast(t('chat.unsendRefused', { name }))),
+    [t, unsendRefused, name],
+  );
+}
