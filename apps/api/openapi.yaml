@@ -212,6 +212,173 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ApiError'
+  /calls:
+    post:
+      operationId: startCall
+      description: Ring the partner. If the partner's call is ringing, answer and
+        return that call.
+      tags:
+      - calls
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/StartCall'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/JoinedCall'
+          description: ''
+        default:
+          description: A refusal.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /calls/{id}/answer:
+    post:
+      operationId: answerCall
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - calls
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/JoinedCall'
+          description: ''
+        default:
+          description: A refusal.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /calls/{id}/end:
+    post:
+      operationId: endCall
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - calls
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/EndCall'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Call'
+          description: ''
+        default:
+          description: A refusal.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /calls/{id}/ringing:
+    post:
+      operationId: reportCallRinging
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - calls
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Call'
+          description: ''
+        default:
+          description: A refusal.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /calls/current:
+    get:
+      operationId: getCurrentCall
+      tags:
+      - calls
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CurrentCall'
+          description: ''
+        default:
+          description: A refusal.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /calls/ended:
+    get:
+      operationId: listEndedCalls
+      parameters:
+      - in: query
+        name: pairId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: startedAfter
+        schema:
+          type: string
+          format: date-time
+      tags:
+      - calls
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/EndedCalls'
+          description: ''
+        default:
+          description: A refusal.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
   /health:
     get:
       operationId: getHealth
@@ -577,6 +744,92 @@ components:
       - environment
       - token
       - type
+    Call:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        callerId:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - voice
+          - video
+          type: string
+          x-spec-enum-id: d025c8e666a5f3a2
+        status:
+          enum:
+          - calling
+          - ringing
+          - answered
+          - ended
+          type: string
+          x-spec-enum-id: 726663a471861b98
+        startedAt:
+          type: string
+          format: date-time
+        answeredAt:
+          type:
+          - string
+          - 'null'
+          format: date-time
+        endedAt:
+          type:
+          - string
+          - 'null'
+          format: date-time
+        endReason:
+          enum:
+          - completed
+          - cancelled
+          - unanswered
+          - declined
+          - busy
+          - failed
+          - null
+          type:
+          - string
+          - 'null'
+          x-spec-enum-id: 1813603a52b17c21
+        outcome:
+          enum:
+          - answered
+          - missed
+          - declined
+          - failed
+          - null
+          type:
+          - string
+          - 'null'
+          x-spec-enum-id: 3b149f2e230ea022
+      required:
+      - answeredAt
+      - callerId
+      - endReason
+      - endedAt
+      - id
+      - kind
+      - outcome
+      - startedAt
+      - status
+    CallChangedEvent:
+      type: object
+      properties:
+        call:
+          $ref: '#/components/schemas/Call'
+      required:
+      - call
+    CurrentCall:
+      type: object
+      properties:
+        call:
+          oneOf:
+          - $ref: '#/components/schemas/Call'
+          - type: 'null'
+      required:
+      - call
     Cursor:
       description: A position among one sender's envelopes, ordered by key id and
         then sequence number.
@@ -634,6 +887,33 @@ components:
       - publicKey
       - signature
       - signingPublicKey
+    EndCall:
+      type: object
+      properties:
+        reason:
+          enum:
+          - completed
+          - cancelled
+          - unanswered
+          - declined
+          - busy
+          - failed
+          type: string
+          x-spec-enum-id: 1813603a52b17c21
+      required:
+      - reason
+    EndedCalls:
+      type: object
+      properties:
+        calls:
+          type: array
+          items:
+            $ref: '#/components/schemas/Call'
+        hasMore:
+          type: boolean
+      required:
+      - calls
+      - hasMore
     Entitlement:
       type: object
       properties:
@@ -785,6 +1065,21 @@ components:
           x-spec-enum-id: 1a8344f4f44a3351
       required:
       - status
+    IceServer:
+      type: object
+      properties:
+        urls:
+          type: array
+          items:
+            type: string
+        username:
+          type: string
+        credential:
+          type: string
+      required:
+      - credential
+      - urls
+      - username
     JoinRequest:
       type: object
       properties:
@@ -793,6 +1088,18 @@ components:
           maxLength: 512
       required:
       - code
+    JoinedCall:
+      type: object
+      properties:
+        call:
+          $ref: '#/components/schemas/Call'
+        iceServers:
+          type: array
+          items:
+            $ref: '#/components/schemas/IceServer'
+      required:
+      - call
+      - iceServers
     NewEnvelopesEvent:
       description: The payload of `envelope:new`.
       properties:
@@ -1024,6 +1331,25 @@ components:
           default: en
       required:
       - email
+    StartCall:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        pairId:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - voice
+          - video
+          type: string
+          x-spec-enum-id: d025c8e666a5f3a2
+      required:
+      - id
+      - kind
+      - pairId
     StreamToken:
       type: object
       properties:

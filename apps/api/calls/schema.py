@@ -1,0 +1,3 @@
+from calls.serializers import CallChangedEventSerializer
+
+SOCKET_PAYLOADS = [CallChangedEventSerializer]
