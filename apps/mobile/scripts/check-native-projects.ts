@@ -37,7 +37,7 @@ const problems = [
   ...findCodegenProblems(),
   ...findTargetProblems(path.join(APP_DIRECTORY, 'ios/Twonook.xcodeproj/project.pbxproj'), [
     path.join(APP_DIRECTORY, 'ios/Twonook'),
-    path.join(APP_DIRECTORY, 'assets/fonts'),
+    path.join(APP_DIRECTORY, 'assets'),
   ]),
 ];
 

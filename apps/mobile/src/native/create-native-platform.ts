@@ -1,6 +1,10 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import type { Platform } from '../platform';
 import type { AppConfig } from '../platform/device';
+import { createBilling } from './billing';
+import { createCallUi } from './call-ui/call-ui';
+import { createCallAudio } from './calls/call-audio';
+import { createWebRtc } from './calls/webrtc';
 import { createClock } from './clock';
 import { createDatabaseStorage } from './database-storage';
 import { createClipboard, createExternalApps, createHaptics } from './device-actions';
@@ -8,8 +12,10 @@ import { createDeviceAuthentication } from './device-authentication';
 import { createAppStateStore, createDeviceLocaleStore, createNetworkStore } from './device-state';
 import { createLayout } from './layout';
 import { createPermissions } from './permissions';
+import { createPush } from './push/push';
 import { createSecureStorage } from './secure-storage';
 import NativeAppLock from './specs/NativeAppLock';
+import NativeBilling from './specs/NativeBilling';
 import NativeKeyguardAndroid from './specs/NativeKeyguardAndroid';
 
 export function createNativePlatform(config: AppConfig): Platform {
@@ -36,5 +42,12 @@ export function createNativePlatform(config: AppConfig): Platform {
     haptics: createHaptics(),
     layout: createLayout(),
     permissions: createPermissions(),
+
+    billing: createBilling(NativeBilling),
+    push: createPush(),
+
+    callAudio: createCallAudio(),
+    callUi: createCallUi(),
+    webRtc: createWebRtc(),
   };
 }

@@ -27,3 +27,5 @@ jest.mock('@dr.pogodin/react-native-fs', () => ({
   unlink: jest.fn(async () => {}),
 }));
 jest.mock('@op-engineering/op-sqlite', () => ({ open: jest.fn() }));
+jest.mock('react-native-incall-manager', () => ({}));
+jest.mock('react-native-webrtc', () => ({}));

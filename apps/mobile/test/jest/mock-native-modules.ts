@@ -2,7 +2,24 @@
 import { NativeModules } from 'react-native';
 import { createEventEmitter } from './event-emitter';
 
+function mockEventEmitterModule(methodNames) {
+  const allNames = ['addListener', 'removeListeners', ...methodNames];
+  return Object.fromEntries(allNames.map((name) => [name, jest.fn()]));
+}
+
 Object.assign(NativeModules, {
+  RNCallKeep: mockEventEmitterModule([
+    '_startCallActionEventListenerAdded',
+    'answerIncomingCall',
+    'clearInitialEvents',
+    'displayIncomingCall',
+    'endCall',
+    'getCalls',
+    'reportEndCallWithUUID',
+    'setMutedCall',
+    'startCall',
+    'updateDisplay',
+  ]),
   RNHapticFeedback: { trigger: jest.fn() },
   RNKeychainManager: {
     getAllGenericPasswordServices: jest.fn(async () => []),
@@ -10,6 +27,7 @@ Object.assign(NativeModules, {
     resetGenericPasswordForOptions: jest.fn(async () => true),
     setGenericPasswordForOptions: jest.fn(async ({ service }) => ({ service })),
   },
+  RNVoipPushNotificationManager: mockEventEmitterModule(['registerVoipToken']),
   TwonookApns: { isSandbox: () => false, onToken: createEventEmitter(), requestToken: jest.fn() },
   TwonookAppLock: { authenticate: jest.fn() },
   TwonookBilling: { onPurchase: createEventEmitter(), startEvents: jest.fn() },
@@ -21,5 +39,5 @@ Object.assign(NativeModules, {
       version: '1.0.0',
     })),
   },
-  TwonookCallAudio: { setSessionActive: jest.fn() },
+  TwonookCallAudio: { setSessionActive: jest.fn(), setSpeakerEnabled: jest.fn(async () => {}) },
 });

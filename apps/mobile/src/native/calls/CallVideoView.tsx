@@ -1,7 +1,6 @@
 import { type ReactElement, useEffect, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { MediaStream, MediaStreamTrack, RTCView } from 'react-native-webrtc';
-
 import type { CallVideoProps } from '../../platform/webrtc';
 
 export function CallVideoView({ track, isMirrored, isOverlay }: CallVideoProps): ReactElement {

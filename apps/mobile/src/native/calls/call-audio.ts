@@ -1,6 +1,5 @@
 import { Platform } from 'react-native';
 import InCallManager from 'react-native-incall-manager';
-
 import type { CallAudio } from '../../platform/call-audio';
 
 /** The library documents null as "use the default route", but its types omit that value. */

@@ -1,5 +1,4 @@
 import { mediaDevices, type MediaStream, RTCPeerConnection } from 'react-native-webrtc';
-
 import type { Capture, PeerConnection, PeerConnectionOptions, WebRtc } from '../../platform/webrtc';
 import { CallVideoView } from './CallVideoView';
 

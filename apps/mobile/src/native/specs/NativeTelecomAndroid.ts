@@ -17,6 +17,8 @@ export interface Spec extends TurboModule {
   setSpeakerEnabled(callId: string, isEnabled: boolean): void;
   /** `reason` is `local`, `remote`, `unanswered` or `failed`. */
   endCall(callId: string, reason: string): void;
+  hasCellularCall(): boolean;
+  hasHeadset(): Promise<boolean>;
   waitUntilNoCall(): Promise<void>;
   /** Call after subscribing: emits the events that were queued before JavaScript started. */
   startEvents(): void;

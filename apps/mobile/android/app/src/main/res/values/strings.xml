@@ -8,7 +8,6 @@
     <string name="channel_missed_calls">Missed calls</string>
     <string name="channel_connection">Background connection</string>
 
-    <string name="new_message">New message</string>
     <!-- The permanent notification of the background connection. -->
     <string name="connection_active">Ready for messages and calls</string>
     <!-- The caller, until the app has read their name. -->
