@@ -11,6 +11,7 @@ import { createClipboard, createExternalApps, createHaptics } from './device-act
 import { createDeviceAuthentication } from './device-authentication';
 import { createAppStateStore, createDeviceLocaleStore, createNetworkStore } from './device-state';
 import { createLayout } from './layout';
+import { createNativeMedia } from './media/create-native-media';
 import { createPermissions } from './permissions';
 import { createPush } from './push/push';
 import { createSecureStorage } from './secure-storage';
@@ -21,6 +22,7 @@ import NativeKeyguardAndroid from './specs/NativeKeyguardAndroid';
 export function createNativePlatform(config: AppConfig): Platform {
   const appState = createAppStateStore();
   return {
+    ...createNativeMedia(),
     config,
     clock: createClock(),
 
