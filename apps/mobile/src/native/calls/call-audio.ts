@@ -32,7 +32,7 @@ function createIosCallAudio(): CallAudio {
       InCallManager.startProximitySensor();
     },
     setSpeakerEnabled(isEnabled): void {
-      setSpeakerEnabled(isEnabled);
+      // The CallKit adapter routes the audio.
       if (isEnabled) InCallManager.stopProximitySensor();
       else InCallManager.startProximitySensor();
     },
