@@ -27,7 +27,13 @@ export function spawnPython(pythonArguments: string[], options: SpawnOptions = {
     cwd: API_DIRECTORY,
     stdio: 'inherit',
     ...options,
-    env: { ...process.env, DJANGO_SETTINGS_MODULE: 'dev.settings', ...options.env },
+    env: {
+      ...process.env,
+      DJANGO_SETTINGS_MODULE: 'dev.settings',
+      // Container images often set this, and each start then compiles Django again.
+      PYTHONDONTWRITEBYTECODE: '',
+      ...options.env,
+    },
   });
 }
 

@@ -1,37 +1,13 @@
 import path from 'node:path';
-import babel from '@rolldown/plugin-babel';
 import react from '@vitejs/plugin-react';
 import { defineConfig } from 'vite';
+import { createWorkletsPlugin } from '../../scripts/vite-worklets-plugin.mjs';
 
 const sourceExtensions = ['.tsx', '.ts', '.mjs', '.js'];
 const extensions = [...sourceExtensions.map((name) => `.web${name}`), ...sourceExtensions, '.json'];
 
 // React Native libraries publish JSX in .js files.
 const moduleTypes = { '.js': 'jsx' } as const;
-
-/** Without this plugin, Reanimated renders the first frame of an animation and no other. */
-function createWorkletsPlugin() {
-  return babel({
-    include:
-      /(mobile\/src|react-native-(reanimated|gesture-handler|keyboard-controller))\/.*\.[jt]sx?$/,
-    exclude: [],
-    presets: [
-      {
-        preset: {
-          plugins: [
-            '@babel/plugin-syntax-jsx',
-            ['react-native-worklets/plugin', { omitNativeOnlyData: true, disableSourceMaps: true }],
-          ],
-        },
-        rolldown: {
-          filter: {
-            code: /['"](worklet|react-native-(reanimated|gesture-handler|keyboard-controller))['"]/,
-          },
-        },
-      },
-    ],
-  });
-}
 
 export default defineConfig(({ command }) => ({
   root: path.join(import.meta.dirname, 'dev/browser'),
