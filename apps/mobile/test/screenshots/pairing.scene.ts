@@ -1,0 +1,69 @@
+import { MINUTE_MS } from '../../src/utils/time';
+import { expect, test } from '../support/browser';
+
+async function readShownCode(phone) {
+  await expect(phone.getButton('pairing.share')).toBeEnabled();
+  return phone.page.getByTestId('code-display').textContent();
+}
+
+test('show code', async ({ createPhone, advanceClocks }) => {
+  const phone = await createPhone('Sam');
+  await phone.signIn();
+  await readShownCode(phone);
+  await advanceClocks(1.5 * MINUTE_MS);
+  await phone.capture('show-code');
+
+  await advanceClocks(9 * MINUTE_MS);
+  await expect(phone.getText('pairing.expired')).toBeVisible();
+  await phone.capture('show-code-expired');
+
+  await phone.setOffline(true);
+  await phone.getButton('pairing.newCode').click();
+  await expect(phone.getText('errors.network')).toBeVisible();
+  await phone.capture('show-code-offline');
+
+  await phone.setOffline(false);
+  await expect(phone.getButton('pairing.share')).toBeEnabled();
+});
+
+test('enter code', async ({ createPhone }) => {
+  const phone = await createPhone('Sam');
+  await phone.signIn();
+  const ownCode = await readShownCode(phone);
+  await phone.getByRole('tab', 'pairing.enterTab').click();
+  const field = phone.getField('pairing.codeLabel');
+  await field.fill('k7m');
+  await phone.capture('enter-code');
+
+  for (const [name, code, errorKey] of [
+    ['excluded-character', 'K7MO4X', 'pairing.excludedCharacter'],
+    ['own', ownCode, 'errors.ownCode'],
+    ['unknown', 'K7MQ4X', 'errors.codeUnknown'],
+  ]) {
+    await field.fill(code);
+    await expect(phone.getText(errorKey)).toBeVisible();
+    await phone.capture(`enter-code-${name}`);
+  }
+
+  for (const lastCharacter of 'ABCDEF') {
+    await field.fill(`K7MQ4${lastCharacter}`);
+    await expect(phone.page.getByRole('alert')).toBeVisible();
+  }
+  await expect(phone.getText('errors.rateLimited')).toBeVisible();
+  await phone.capture('enter-code-rate-limited');
+});
+
+test('partner joins', async ({ createPhone }) => {
+  const [sam, robin] = await Promise.all([createPhone('Sam'), createPhone('Robin')]);
+  await Promise.all([sam.signIn(), robin.signIn()]);
+  const code = await readShownCode(sam);
+  // Without timers the screen stays long enough for the capture.
+  await sam.page.evaluate(() => {
+    window.phone.platform.clock.setTimer = () => () => undefined;
+  });
+  await robin.getByRole('tab', 'pairing.enterTab').click();
+  await robin.getField('pairing.codeLabel').fill(code);
+  await expect(sam.getText('pairing.paired')).toBeVisible();
+  await sam.page.waitForTimeout(1000);
+  await sam.capture('paired');
+});
