@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement, ReactNode } from 'react';
+import { ChatScreen } from '../screens/chat/ChatScreen';
 import { LaunchScreen } from '../screens/launch/LaunchScreen';
 import { SessionReplacedScreen } from '../screens/launch/SessionReplacedScreen';
 import { StorageErrorScreen } from '../screens/launch/StorageErrorScreen';
@@ -11,11 +12,13 @@ import { WelcomeScreen } from '../screens/onboarding/WelcomeScreen';
 import { PairedScreen } from '../screens/pairing/PairedScreen';
 import { PairingScreen } from '../screens/pairing/PairingScreen';
 import { SafetyCodeScreen } from '../screens/safety-code/SafetyCodeScreen';
+import { SafetyScannerScreen } from '../screens/safety-code/SafetyScannerScreen';
 import { HowItWorksScreen } from '../screens/settings/HowItWorksScreen';
 import { LanguageScreen } from '../screens/settings/LanguageScreen';
 import { PrivacyScreen } from '../screens/settings/PrivacyScreen';
 import { ProfileScreen } from '../screens/settings/ProfileScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { PaywallScreen } from '../screens/subscription/PaywallScreen';
 import { ThemeProvider } from '../theme';
 import type { RootStackParams } from './routes';
 import type { AppStage } from './use-app-stage';
@@ -66,8 +69,16 @@ const ROUTES_BY_STAGE: Record<AppStage, ReactElement> = {
   justPaired: <Stack.Screen name="Paired" component={PairedScreen} {...BRAND} {...FADE} />,
   paired: (
     <>
+      <Stack.Screen name="Chat" component={ChatScreen} {...FADE} />
       {SETTINGS_ROUTES}
+      <Stack.Screen
+        name="Paywall"
+        component={PaywallScreen}
+        options={{ animation: 'slide_from_bottom' }}
+        {...BRAND}
+      />
       <Stack.Screen name="SafetyCode" component={SafetyCodeScreen} {...BRAND} />
+      <Stack.Screen name="SafetyScanner" component={SafetyScannerScreen} {...BRAND} />
     </>
   ),
 };

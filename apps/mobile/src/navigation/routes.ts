@@ -3,6 +3,7 @@ import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
+import type { CallKind } from '../platform/call-ui';
 
 /** Every route and its parameters. */
 export type RootStackParams = {
@@ -19,6 +20,8 @@ export type RootStackParams = {
 
   Chat: { messageId?: string } | undefined;
   Search: undefined;
+  /** `callKind` is the call to start after a purchase. */
+  Paywall: { callKind?: CallKind } | undefined;
   SafetyCode: undefined;
   SafetyScanner: undefined;
 

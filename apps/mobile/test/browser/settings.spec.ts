@@ -80,10 +80,12 @@ test('deleting the account signs out and tells the partner', async ({ couple: { 
   await alice.getButton('settings.deleteAccount.confirm').click();
 
   await expect(alice.getButton('onboarding.welcome.continue')).toBeVisible();
-  await expect(bob.getText('chat.partnerLeft').first()).toBeVisible();
+  await expect(bob.getText('chat.ended.title').first()).toBeVisible();
 });
 
-test('a retry after a failed keychain read restores the history', async ({ couple: { alice, bob } }) => {
+test('a retry after a failed keychain read restores the history', async ({
+  couple: { alice, bob },
+}) => {
   await sendAndReceive(bob, alice, 'Still here');
   await alice.kill();
   await alice.page.evaluate(() => {

@@ -14,6 +14,7 @@ import {
 import type { ScreenProps } from '../../navigation/routes';
 import { spacing } from '../../theme';
 import { useNameForm } from '../onboarding/use-name-form';
+import { ProfilePhotoField } from './ProfilePhotoField';
 
 export function ProfileScreen({ navigation }: ScreenProps<'Profile'>): ReactElement {
   const { t } = useTranslation();
@@ -38,6 +39,7 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>): ReactElem
       }
       contentStyle={styles.content}
     >
+      <ProfilePhotoField />
       <TextField {...form.fieldProps} />
       <Text variant="caption" color="textSecondary">
         {t('settings.profile.hint')}

@@ -2,13 +2,22 @@ import type { Locator } from '@playwright/test';
 import type { TestPhone } from './test-phone';
 
 /** A row's accessible name also holds its value, so this matches the title as a substring. */
-export function getRow(phone: TestPhone, key: string, role: 'button' | 'switch' = 'button'): Locator {
+export function getRow(
+  phone: TestPhone,
+  key: string,
+  role: 'button' | 'switch' = 'button',
+): Locator {
   return phone.page.getByRole(role, { name: phone.t(key) });
 }
 
 /** Opens Settings from the chat or the pairing screen, and then the row titled `rowKey`. */
 export async function openSettings(phone: TestPhone, rowKey?: string): Promise<void> {
-  await phone.getButton('settings.title').click();
+  if (await phone.page.evaluate(() => window.phone.session.chat.getState() !== null)) {
+    await phone.getButton('chat.menu.open').click();
+    await phone.getButton('chat.menu.settings').click();
+  } else {
+    await phone.getButton('settings.title').click();
+  }
   if (rowKey) await getRow(phone, rowKey).click();
 }
 
