@@ -10,10 +10,12 @@ const CONCERN_DIRECTORIES = [
   'app-lock',
   'attachments',
   'calls',
+  'history',
   'messaging',
   'notifications',
   'pairing',
   'preferences',
+  'search',
   'subscription',
 ];
 

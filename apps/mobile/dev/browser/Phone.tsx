@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import { App } from '../../src/App';
 import { SystemCallScreen } from './calls/SystemCallScreen';
 import { LockScreen } from './LockScreen';
+import { Notifications } from './Notifications';
 import type { PhoneControl } from './phone-control';
 import { SystemBars } from './SystemBars';
 
@@ -23,7 +24,9 @@ export function Phone({ control }: { control: PhoneControl }): ReactElement {
         </View>
       </div>
       {isLocked && (
-        <LockScreen clock={clock} onUnlock={() => control.device.setState({ isLocked: false })} />
+        <LockScreen clock={clock} onUnlock={() => control.device.setState({ isLocked: false })}>
+          <Notifications control={control} />
+        </LockScreen>
       )}
       <SystemCallScreen control={control} />
       <SystemBars clock={clock} isOffline={isOffline} />

@@ -30,6 +30,11 @@ textarea {
   outline: none;
 }
 
+/* A multiline field grows with its text, as it does on a phone. */
+textarea {
+  field-sizing: content;
+}
+
 body {
   margin: 0;
   overflow: hidden;

@@ -1,10 +1,11 @@
 import { MINUTE_MS, SECOND_MS } from '../../src/utils/time';
 import { expect, test } from '../support/browser';
-import { getBubble, selectChatMenuItem, submitMessage } from '../support/browser/screens';
+import { getMessage, openMessageSheet } from '../support/browser/chat';
+import { getMessages, selectChatMenuItem, sendUntilVisible } from '../support/browser/screens';
 
 async function sendUntilRead(phone, text) {
-  await submitMessage(phone, text);
-  await expect(getBubble(phone, text).getByTestId('tick-read')).toBeVisible();
+  await sendUntilVisible(phone, text);
+  await expect(getMessage(phone, text).getByTestId('tick-read')).toBeVisible();
 }
 
 async function readSafetyCode(phone) {
@@ -19,12 +20,12 @@ test('acceptance 5: a message unsent after 90 s disappears on both phones', asyn
   await sendUntilRead(alice, 'The surprise is on Saturday');
   await advanceClocks(90 * SECOND_MS);
 
-  await alice.longPress(getBubble(alice, 'surprise'));
+  await openMessageSheet(alice, 'surprise');
   await alice.page.getByTestId('action-unsend').click();
 
   for (const phone of [alice, bob]) {
     await expect(phone.getText('chat.removed')).toBeVisible();
-    await expect(getBubble(phone, 'surprise')).toHaveCount(0);
+    await expect(getMessage(phone, 'surprise')).toHaveCount(0);
   }
 });
 
@@ -35,7 +36,7 @@ test('acceptance 6: three minutes after sending, Unsend is absent', async ({
   await sendUntilRead(alice, 'Too late');
   await advanceClocks(3 * MINUTE_MS);
 
-  await alice.longPress(getBubble(alice, 'Too late'));
+  await openMessageSheet(alice, 'Too late');
 
   await expect(alice.getButton('chat.actions.deleteForMe')).toBeVisible();
   await expect(alice.page.getByTestId('action-unsend')).toHaveCount(0);
@@ -49,12 +50,12 @@ test('acceptance 7: with a 30 s timer, a message is gone on both phones 30 s aft
   await alice.getByRole('radio', 'format.seconds', { count: 30 }).click();
   await expect(bob.page.getByTestId('system-line')).toBeVisible();
   await sendUntilRead(alice, 'The door code is 4711');
-  await expect(getBubble(bob, '4711').getByTestId('message-timer')).toBeVisible();
+  await expect(getMessage(bob, '4711').getByTestId('message-timer')).toBeVisible();
 
   await advanceClocks(30 * SECOND_MS);
 
-  await expect(getBubble(alice)).toHaveCount(0);
-  await expect(getBubble(bob)).toHaveCount(0);
+  await expect(getMessages(alice)).toHaveCount(0);
+  await expect(getMessages(bob)).toHaveCount(0);
 });
 
 test('acceptance 10: both phones show one safety code, and marking it verifies the badge', async ({

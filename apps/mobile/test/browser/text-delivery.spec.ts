@@ -1,13 +1,14 @@
 import { expect, test } from '../support/browser';
-import { getBubble, readBubbleTexts, submitMessage } from '../support/browser/screens';
+import { getMessage } from '../support/browser/chat';
+import { getMessages, readMessageTexts, sendUntilVisible } from '../support/browser/screens';
 
 test('acceptance 3: the server holds only ciphertext, and the tick turns to read', async ({
   couple: { alice, bob },
   server,
 }) => {
   await bob.setDeviceState({ appStatus: 'background' });
-  await submitMessage(alice, 'hello');
-  await expect(getBubble(alice, 'hello').getByTestId(/^tick-(sent|delivered)$/)).toBeVisible();
+  await sendUntilVisible(alice, 'hello');
+  await expect(getMessage(alice, 'hello').getByTestId(/^tick-(sent|delivered)$/)).toBeVisible();
 
   const { envelopes } = await server.fetchStoredData(await alice.getPairId());
   const messageRows = envelopes.filter(({ kind }) => kind === 'message');
@@ -16,8 +17,8 @@ test('acceptance 3: the server holds only ciphertext, and the tick turns to read
   expect(atob(messageRows[0].ciphertext)).not.toContain('hello');
 
   await bob.setDeviceState({ appStatus: 'active' });
-  await expect(getBubble(bob, 'hello')).toBeVisible();
-  await expect(getBubble(alice, 'hello').getByTestId('tick-read')).toBeVisible();
+  await expect(getMessage(bob, 'hello')).toBeVisible();
+  await expect(getMessage(alice, 'hello').getByTestId('tick-read')).toBeVisible();
 });
 
 test('acceptance 11: two messages sent offline arrive in order after reconnecting', async ({
@@ -25,25 +26,25 @@ test('acceptance 11: two messages sent offline arrive in order after reconnectin
 }) => {
   await alice.setOffline(true);
   await expect(alice.getText('common.waitingForNetwork')).toBeVisible();
-  await submitMessage(alice, 'first');
-  await submitMessage(alice, 'second');
+  await sendUntilVisible(alice, 'first');
+  await sendUntilVisible(alice, 'second');
   await expect(alice.page.getByTestId('tick-queued')).toHaveCount(2);
-  await expect(getBubble(bob)).toHaveCount(0);
+  await expect(getMessages(bob)).toHaveCount(0);
 
   await alice.setOffline(false);
 
   await expect
-    .poll(() => readBubbleTexts(bob))
+    .poll(() => readMessageTexts(bob))
     .toEqual([expect.stringContaining('first'), expect.stringContaining('second')]);
   await expect(alice.getText('common.waitingForNetwork')).toBeHidden();
 });
 
 test('a message queued offline is sent after a relaunch', async ({ couple: { alice, bob } }) => {
   await alice.setOffline(true);
-  await submitMessage(alice, 'from the tunnel');
+  await sendUntilVisible(alice, 'from the tunnel');
 
   await alice.launch();
   await alice.setOffline(false);
 
-  await expect(getBubble(bob, 'from the tunnel')).toHaveCount(1);
+  await expect(getMessage(bob, 'from the tunnel')).toHaveCount(1);
 });

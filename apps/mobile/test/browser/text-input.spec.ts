@@ -1,12 +1,13 @@
 import { expect, test } from '../support/browser';
-import { getBubble, getComposer, submitMessage } from '../support/browser/screens';
+import { getComposer } from '../support/browser/chat';
+import { getMessages, sendUntilVisible } from '../support/browser/screens';
 
 test('text of exactly 4,000 characters is delivered whole', async ({ couple: { alice, bob } }) => {
   const text = 'word '.repeat(799) + 'final';
 
-  await submitMessage(alice, text);
+  await sendUntilVisible(alice, text);
 
-  await expect(getBubble(bob)).toContainText(text);
+  await expect(getMessages(bob)).toContainText(text);
 });
 
 test('text over 4,000 characters is refused and stays in the composer', async ({
@@ -33,7 +34,7 @@ test('a draft survives a relaunch', async ({ couple: { alice } }) => {
 test('markup and placeholders in a message stay text', async ({ couple: { alice, bob } }) => {
   const text = `<b>{{name}}</b> $t(common.back) '); drop table messages; --`;
 
-  await submitMessage(alice, text);
+  await sendUntilVisible(alice, text);
 
-  await expect(getBubble(bob)).toContainText(text);
+  await expect(getMessages(bob)).toContainText(text);
 });

@@ -27,7 +27,7 @@ interface RunningApp {
 
 /** The app's real services on a TestDevice, without screens. */
 export class TestClient {
-  readonly device = new TestDevice();
+  readonly device = new TestDevice(() => `http://127.0.0.1:${this.serverPort}`);
   private app: RunningApp | null = null;
 
   constructor(

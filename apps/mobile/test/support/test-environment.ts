@@ -53,6 +53,11 @@ export class TestEnvironment {
   }
 
   killClients(): void {
-    for (const client of this.clients.splice(0)) client.kill();
+    for (const client of this.clients.splice(0)) {
+      client.kill();
+      // Ends the push stream, which outlives the app.
+      client.setOffline(true);
+      client.device.media.files.deleteAllFiles();
+    }
   }
 }

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import type { DeviceStore } from '../device-state';
 import type { PhoneControl } from '../phone-control';
+import { StoreSelect } from './StoreSelect';
 import { Switch } from './Switch';
 
 interface PhoneFrameProps {
@@ -40,6 +41,7 @@ export function PhoneFrame({ name, title, phone, onLoad }: PhoneFrameProps): Rea
       />
       <footer>
         <h2>{title}</h2>
+        {phone && <StoreSelect billing={phone.platform.billing} />}
         {phone && <DeviceSwitches device={phone.device} />}
       </footer>
     </section>
