@@ -25,8 +25,6 @@ export class CallNotices {
   /** Resolves to whether `name` is granted, and shows its notice when it is not. */
   async requestPermission(name: CallPermission): Promise<boolean> {
     try {
-      // Android cannot make a request without an activity, as after an answer on the lock screen.
-      if ((await this.permissions.getStatus(name)) === 'granted') return true;
       if ((await this.permissions.requestPermission(name)) === 'granted') return true;
     } catch (error) {
       logError('requestPermission', error);
