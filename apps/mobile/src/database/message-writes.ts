@@ -71,6 +71,6 @@ export async function deleteConversationData(database: Database): Promise<void> 
   await database.deleteFrom('outbox').execute();
   await database.deleteFrom('messages').execute();
   await database.deleteFrom('deletedMessages').execute();
-  await database.deleteFrom('unsentMessages').execute();
+  await database.deleteFrom('ownUpdates').execute();
   await database.deleteFrom('changedMessages').execute();
 }

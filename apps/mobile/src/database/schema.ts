@@ -49,8 +49,8 @@ export interface Schema {
   outbox: OutboxTable;
   /** Ids that must never appear in `messages` again. */
   deletedMessages: { id: string };
-  /** The user's own recent unsends, which are repeated to a partner whose key changed. */
-  unsentMessages: { id: string; unsentAt: number };
+  /** The user's changes to messages. Recent ones are repeated to a partner whose key changed. */
+  ownUpdates: { messageId: string; type: 'unsend' | 'edit' | 'reaction'; updatedAt: number };
   /** Filled by a trigger: attachments whose files are still to be deleted. */
   deletedAttachments: { messageId: string };
   /** Temporary, and filled by triggers: the messages that the open transaction changed. */

@@ -11,10 +11,10 @@ import {
   listAllRows,
   type OutboxRow,
 } from './outbox';
+import { repeatOwnUpdates } from './own-updates';
 import type { Payload } from './payloads';
 import { insertSystemLine } from './system-lines';
 import type { Transaction } from './transaction';
-import { listRecentUnsends } from './unsend';
 
 const KEY_BOUND_PAYLOAD_TYPES: readonly Payload['type'][] = ['keyOffer', 'unsentMessages'];
 
@@ -83,6 +83,5 @@ export async function acceptPartnerKey(transaction: Transaction, key: DeviceKey)
   if (!isSameKey(key, transaction.record.pendingPartnerKey)) return;
   transaction.updateRecord({ partnerKey: key, pendingPartnerKey: null });
   await restartSession(transaction);
-  const messageIds = await listRecentUnsends(transaction);
-  await enqueuePayload(transaction, { type: 'unsentMessages', messageIds });
+  await repeatOwnUpdates(transaction);
 }

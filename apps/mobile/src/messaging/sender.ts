@@ -2,15 +2,15 @@ import { ApiError, hasErrorCode, isSessionError } from '../api/api-error';
 import type { SocketClient } from '../api/socket-client';
 import type { Schemas } from '../api/types';
 import { findMessageRow } from '../database/message-reads';
-import { updateMessage } from '../database/message-writes';
+import { eraseMessageContent, updateMessage } from '../database/message-writes';
 import { QUEUED_SORT_PREFIX } from '../database/sort-key';
 import { EventChannel } from '../utils/event-channel';
 import type { Conversation } from './conversation';
 import { getEnvelopePosition } from './envelope-position';
 import { deleteRows, type EncryptedRow, failRows } from './outbox';
 import { prepareBatch } from './outbox-encryption';
+import { recordOwnUpdate } from './own-updates';
 import type { Transaction } from './transaction';
-import { completeUnsend } from './unsend';
 
 /** Whether the refusal is about the connection or the pair, and not about the envelope. */
 function isRetryable(error: ApiError): boolean {
@@ -33,7 +33,8 @@ async function applyAcknowledgement(
   sentAt: string,
 ): Promise<void> {
   const { database, accountId: senderId } = transaction;
-  if (item.type === 'unsend') return completeUnsend(transaction, item.messageId);
+  await recordOwnUpdate(transaction, item);
+  if (item.type === 'unsend') return eraseMessageContent(database, item.messageId);
 
   // The partner's receipt may have come first and settled the position or the state.
   const message = messageId ? await findMessageRow(database, messageId) : undefined;

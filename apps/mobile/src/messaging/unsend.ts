@@ -6,13 +6,9 @@ import {
   updateMessage,
 } from '../database/message-writes';
 import { getEnvelopePosition } from './envelope-position';
-import { SERVER_RETENTION_MS } from './message-rules';
 import { enqueueItem } from './outbox';
 import type { PayloadOf } from './payloads';
 import type { Transaction } from './transaction';
-
-/** As many ids as fit in one envelope. */
-const MAX_REPEATED_UNSEND_COUNT = 2000;
 
 /** Hides the message at once. The server's clock decides whether it stays removed. */
 export async function requestUnsend(transaction: Transaction, messageId: string): Promise<void> {
@@ -23,22 +19,6 @@ export async function requestUnsend(transaction: Transaction, messageId: string)
 
   await updateMessage(database, messageId, { isUnsending: 1 });
   await enqueueItem(transaction, { type: 'unsend', messageId, envelopeId: row.envelopeId });
-}
-
-export async function completeUnsend({ database, now }: Transaction, id: string): Promise<void> {
-  await eraseMessageContent(database, id);
-  await database.replaceInto('unsentMessages').values({ id, unsentAt: now }).execute();
-}
-
-export async function listRecentUnsends({ database, now }: Transaction): Promise<string[]> {
-  const rows = await database
-    .selectFrom('unsentMessages')
-    .select('id')
-    .where('unsentAt', '>', now - SERVER_RETENTION_MS)
-    .orderBy('unsentAt', 'desc')
-    .limit(MAX_REPEATED_UNSEND_COUNT)
-    .execute();
-  return rows.map((row) => row.id);
 }
 
 /** Applies the partner's notice, which affects only the partner's own messages. */

@@ -48,8 +48,14 @@ export const initialStatements = [
   ) strict`,
   'create index outboxInTransmission on outbox (id) where transmission is not null',
 
+  `create table ownUpdates (
+    messageId text not null,
+    type text not null,
+    updatedAt integer not null,
+    primary key (messageId, type)
+  ) strict, without rowid`,
+
   'create table deletedMessages (id text primary key) strict, without rowid',
-  'create table unsentMessages (id text primary key, unsentAt integer not null) strict',
   'create table deletedAttachments (messageId text primary key) strict',
   `create trigger recordDeletedAttachment after delete on attachments begin
     insert or ignore into deletedAttachments values (old.messageId);
