@@ -1,8 +1,6 @@
 import { randomBytes, randomUUID } from 'node:crypto';
-
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-
 import {
   advanceChain,
   generateKemKeyPair,

@@ -3,7 +3,6 @@ import { hmac } from '@noble/hashes/hmac.js';
 import { sha256 } from '@noble/hashes/sha2.js';
 import { concatBytes } from '@noble/hashes/utils.js';
 import { ml_kem768_x25519 as kem } from '@noble/post-quantum/hybrid.js';
-
 import { decodeBase64, encodeBase64, encodeUint32, encodeUtf8, encodeUuid } from './bytes';
 
 /** The chain id of an envelope that is encrypted with the session key. */

@@ -1,9 +1,7 @@
 import { randomBytes, randomUUID } from 'node:crypto';
-
 import fc from 'fast-check';
 import sodium from 'libsodium-wrappers';
 import { describe, expect, it } from 'vitest';
-
 import vectors from '../test-vectors.json';
 import { decodeBase64, encodeBase64 } from './bytes';
 import { decryptEnvelope, encryptEnvelope, readChainId } from './envelope';

@@ -1,7 +1,5 @@
 import { randomUUID } from 'node:crypto';
-
 import { describe, expect, it } from 'vitest';
-
 import { deriveSessionKey, generateIdentity, verifyIdentity } from './identity';
 import { computeSafetyCode } from './safety-code';
 

@@ -1,7 +1,6 @@
 import { ed25519, x25519 } from '@noble/curves/ed25519.js';
 import { concatBytes } from '@noble/hashes/utils.js';
 import { sha256 } from 'js-sha256';
-
 import { decodeBase64, encodeBase64, encodeUtf8, encodeUuid } from './bytes';
 
 /** The public half of a device key. All fields are base64. */

@@ -1,6 +1,5 @@
 import { concatBytes } from '@noble/hashes/utils.js';
 import { sha256 } from 'js-sha256';
-
 import { decodeBase64, decodeBigEndian, encodeUtf8, encodeUuid } from './bytes';
 import { type Participant, sortParticipants } from './identity';
 

@@ -1,5 +1,4 @@
 import { describe, expect, it } from 'vitest';
-
 import vectors from '../test-vectors.json';
 import { decodeBase64, encodeBase64 } from './bytes';
 import { advanceChain, startReceivingChain } from './chain';

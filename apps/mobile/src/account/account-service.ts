@@ -1,8 +1,8 @@
 import type { Identity } from '@twonook/crypto';
 import { createStore } from 'zustand/vanilla';
-
 import { type ApiError, isSessionError } from '../api/api-error';
 import { type Credentials, HttpClient } from '../api/http-client';
+import type { Locale } from '../api/types';
 import { closeDatabase } from '../database/connection';
 import type { Database } from '../database/schema';
 import type { Platform } from '../platform';
@@ -70,7 +70,7 @@ export class AccountService {
     });
   }
 
-  async requestCode(email: string, locale: string): Promise<void> {
+  async requestCode(email: string, locale: Locale): Promise<void> {
     await this.anonymousHttp.sendRequest('post', '/auth/email', { body: { email, locale } });
   }
 

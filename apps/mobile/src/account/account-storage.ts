@@ -1,6 +1,5 @@
 import { generateHexKey, type Identity } from '@twonook/crypto';
 import { v4 as generateUuid } from 'uuid';
-
 import { initializeDatabase } from '../database/connection';
 import type { Database } from '../database/schema';
 import type { DatabaseStorage, SecureStorage } from '../platform/storage';

@@ -1,6 +1,5 @@
 import { generateIdentity, type Identity } from '@twonook/crypto';
 import { createStore } from 'zustand/vanilla';
-
 import type { SocketClient } from '../api/socket-client';
 import type { Clock } from '../platform/clock';
 import { logError } from '../utils/errors';

@@ -1,4 +1,5 @@
 import type { HttpClient } from '../api/http-client';
+import type { Locale } from '../api/types';
 import type { Clock } from '../platform/clock';
 import { RetryingTask } from '../utils/retrying-task';
 import { observeStore, type ReadonlyStore, type Stoppable } from '../utils/store';
@@ -6,7 +7,7 @@ import { observeStore, type ReadonlyStore, type Stoppable } from '../utils/store
 /** Tells the server the app's language, in which it writes e-mails and notifications. */
 export function startLocaleSync(
   http: HttpClient,
-  localizationStore: ReadonlyStore<{ isReady: boolean; language: string }>,
+  localizationStore: ReadonlyStore<{ isReady: boolean; language: Locale }>,
   clock: Clock,
 ): Stoppable {
   const task = new RetryingTask('syncLocale', clock, async () => {

@@ -1,5 +1,4 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-
 import { countCharacters } from '../utils/text';
 import type { SignedInAccount } from './account-service';
 import { type OwnProfile, updateDeviceRecord } from './device-record';

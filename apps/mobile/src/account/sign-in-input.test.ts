@@ -1,5 +1,4 @@
 import { describe, expect, it } from 'vitest';
-
 import { normalizeSignInCode, parseEmail } from './sign-in-input';
 
 describe('parseEmail', () => {

@@ -1,5 +1,4 @@
 import axios, { isAxiosError } from 'axios';
-
 import type { Platform } from '../platform';
 import { SECOND_MS } from '../utils/time';
 import { ApiError, createNetworkError, isApiErrorBody, isSessionError } from './api-error';

@@ -1,6 +1,5 @@
 import { io, type Socket } from 'socket.io-client';
 import { createStore } from 'zustand/vanilla';
-
 import type { Platform } from '../platform';
 import { EventChannel } from '../utils/event-channel';
 import type { Unsubscribe } from '../utils/store';

@@ -1,5 +1,4 @@
 import { Kysely, sql } from 'kysely';
-
 import type { SqlConnection } from '../platform/storage';
 import { changeTrackingStatements } from './change-tracking';
 import { createDialect } from './dialect';

@@ -1,5 +1,4 @@
 import { sql } from 'kysely';
-
 import type { MessageState } from './message';
 import type { MessageRow } from './message-reads';
 import type { Database } from './schema';

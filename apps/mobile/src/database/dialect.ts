@@ -8,7 +8,6 @@ import {
   SqliteIntrospector,
   SqliteQueryCompiler,
 } from 'kysely';
-
 import type { SqlConnection, SqlValue } from '../platform/storage';
 import { logError } from '../utils/errors';
 

@@ -1,5 +1,4 @@
 import { sql } from 'kysely';
-
 import type { Database } from './schema';
 
 export async function findNextExpireAt(database: Database): Promise<number | null> {

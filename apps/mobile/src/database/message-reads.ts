@@ -1,5 +1,4 @@
 import type { Selectable } from 'kysely';
-
 import type { AttachmentDescriptor, TransferState } from './attachment';
 import type { Message, MessageType, SystemEvent } from './message';
 import type { Database, MessageTable, SqlBoolean } from './schema';

@@ -1,5 +1,4 @@
 import type { Insertable, Updateable } from 'kysely';
-
 import type { AttachmentDescriptor, TransferState } from './attachment';
 import type { Database, MessageTable } from './schema';
 

@@ -1,5 +1,4 @@
 import type { Generated, Kysely } from 'kysely';
-
 import type { AttachmentTable } from './attachment';
 import type { MessageState, MessageType } from './message';
 

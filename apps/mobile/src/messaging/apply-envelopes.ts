@@ -53,11 +53,14 @@ async function applyUpdate(
       return applyReaction(transaction, payload);
     case 'keyOffer':
       return applyKeyOffer(transaction, payload);
-    case 'keyAccept':
-      return applyKeyAccept(transaction, sessionKey, payload, envelope);
+    case 'keyAccept': {
+      applyKeyAccept(transaction, sessionKey, payload, envelope);
+      return;
+    }
     case 'profile': {
       const { name, photo, timeZone } = payload;
-      return transaction.updateRecord({ partnerProfile: { name, photo, timeZone } });
+      transaction.updateRecord({ partnerProfile: { name, photo, timeZone } });
+      return;
     }
     case 'typing':
       return;

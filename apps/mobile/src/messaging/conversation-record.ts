@@ -1,5 +1,4 @@
 import type { Chain, KemKeyPair } from '@twonook/crypto';
-
 import type { Cursor, DeviceKey, Pair } from '../api/types';
 import type { ClockSnapshot } from './server-clock';
 

@@ -1,6 +1,5 @@
 import { deriveSessionKey } from '@twonook/crypto';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-
 import type { OwnKey } from '../account/device-key-service';
 import type { DeviceKey, Pair } from '../api/types';
 import { takeChangedMessageIds } from '../database/change-tracking';

@@ -20,7 +20,10 @@ export function startExpiry(
     const expireAt = await findNextExpireAt(conversation.database);
     if (expireAt === null) return;
     const delayMs = expireAt - conversation.serverClock.getTime();
-    if (delayMs > 0) return timer.start(Math.min(delayMs, MAX_TIMER_DELAY_MS));
+    if (delayMs > 0) {
+      timer.start(Math.min(delayMs, MAX_TIMER_DELAY_MS));
+      return;
+    }
     await conversation.runTransaction(({ database, now }) => deleteExpiredMessages(database, now));
   });
   const checkDeadlines = (): void => task.requestRun();

@@ -8,7 +8,6 @@ import {
   startReceivingChain,
   startSendingChain,
 } from '@twonook/crypto';
-
 import type { Envelope, EnvelopeKind } from '../api/types';
 import { logError } from '../utils/errors';
 import { MINUTE_MS } from '../utils/time';

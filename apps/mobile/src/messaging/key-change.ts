@@ -1,5 +1,4 @@
 import { v4 as generateUuid } from 'uuid';
-
 import type { DeviceKey } from '../api/types';
 import { failUndeliveredMessages } from '../database/delivery-queries';
 import { startOwnTimers } from '../database/expiry-queries';

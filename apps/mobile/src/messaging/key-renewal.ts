@@ -1,5 +1,4 @@
 import { generateKemKeyPair } from '@twonook/crypto';
-
 import type { Clock } from '../platform/clock';
 import { RetryingTask } from '../utils/retrying-task';
 import { observeStore, type Stoppable } from '../utils/store';

@@ -1,5 +1,4 @@
 import { describe, expect, it } from 'vitest';
-
 import { MINUTE_MS } from '../utils/time';
 import { canEditMessage, countExcessCharacters, getUnsendTimeLeftMs } from './message-rules';
 

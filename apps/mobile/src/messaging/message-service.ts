@@ -1,5 +1,4 @@
 import { v4 as generateUuid } from 'uuid';
-
 import type { SocketClient } from '../api/socket-client';
 import type { AttachmentDescriptor } from '../database/attachment';
 import type { AttachmentType } from '../database/message';

@@ -1,6 +1,5 @@
 import { encryptEnvelope, type EnvelopeKey } from '@twonook/crypto';
 import { v4 as generateUuid } from 'uuid';
-
 import type { OutgoingEnvelope } from '../api/types';
 import type { ConversationRecord } from './conversation-record';
 import { acceptKeyOffer, takeSendingKey } from './key-chains';

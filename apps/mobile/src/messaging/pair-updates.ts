@@ -1,5 +1,4 @@
 import { verifyIdentity } from '@twonook/crypto';
-
 import type { DeviceKey, Pair } from '../api/types';
 import { INITIAL_CHAIN_STATE } from './conversation-record';
 import { abandonPendingReceipts, applyReportedPartnerKey, isSameKey } from './key-change';

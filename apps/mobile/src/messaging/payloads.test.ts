@@ -1,8 +1,6 @@
 import { randomUUID } from 'node:crypto';
-
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-
 import { KIND_BY_PAYLOAD_TYPE, parsePayload } from './payloads';
 
 const unsend = { type: 'unsend', messageId: randomUUID() };

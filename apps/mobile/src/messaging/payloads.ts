@@ -1,5 +1,4 @@
 import { z } from 'zod';
-
 import type { EnvelopeKind } from '../api/types';
 import { attachmentDescriptorSchema } from '../database/attachment';
 import { ATTACHMENT_TYPES } from '../database/message';

@@ -1,5 +1,4 @@
 import { shallow } from 'zustand/vanilla/shallow';
-
 import type { OwnProfile } from '../account/device-record';
 import type { Platform } from '../platform';
 import { RetryingTask } from '../utils/retrying-task';

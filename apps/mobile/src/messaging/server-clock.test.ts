@@ -1,5 +1,4 @@
 import { describe, expect, it } from 'vitest';
-
 import { DAY_MS } from '../utils/time';
 import { ServerClock } from './server-clock';
 

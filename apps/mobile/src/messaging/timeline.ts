@@ -1,5 +1,4 @@
 import { createStore } from 'zustand/vanilla';
-
 import type { Message } from '../database/message';
 import { findMessageRow, loadMessages } from '../database/message-reads';
 import type { Database } from '../database/schema';

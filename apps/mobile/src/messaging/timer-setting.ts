@@ -1,5 +1,4 @@
 import { v4 as generateUuid } from 'uuid';
-
 import type { Envelope } from '../api/types';
 import { buildQueuedSortKey } from '../database/sort-key';
 import type { TimerSetting } from './conversation-record';

@@ -1,6 +1,5 @@
 import { decryptEnvelope, SESSION_CHAIN_ID } from '@twonook/crypto';
 import { createStore } from 'zustand/vanilla';
-
 import type { SocketClient } from '../api/socket-client';
 import type { Envelope } from '../api/types';
 import type { Clock } from '../platform/clock';

@@ -1,5 +1,4 @@
 import { computeSafetyCode } from '@twonook/crypto';
-
 import type { DeviceKey } from '../api/types';
 import type { Conversation } from './conversation';
 import type { ConversationRecord } from './conversation-record';

@@ -1,5 +1,4 @@
 import { describe, expect, it } from 'vitest';
-
 import { hasExcludedCharacter, normalizePairingCode } from './pairing-code';
 
 describe('normalizePairingCode', () => {

@@ -1,5 +1,4 @@
 import { beforeEach, describe, expect, it, vi } from 'vitest';
-
 import { RetryingTask } from './retrying-task';
 
 const clock = {

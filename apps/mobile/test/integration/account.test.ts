@@ -101,7 +101,10 @@ describe('ending the pair', () => {
     expect(bob.getTexts()).toEqual(['after']);
   });
 
-  test('keeps queued text from a later partner', async ({ couple: { alice, bob }, environment }) => {
+  test('keeps queued text from a later partner', async ({
+    couple: { alice, bob },
+    environment,
+  }) => {
     alice.setOffline(true);
     await alice.chat.messages.sendText('for Bob');
     await bob.session.pairing.leavePair();

@@ -110,7 +110,11 @@ describe.for([
       { chainId: 0, key: sessionKey },
     );
 
-    relay.deliverEnvelope(record.partnerId, { ...forged, senderId, sentAt: new Date().toISOString() });
+    relay.deliverEnvelope(record.partnerId, {
+      ...forged,
+      senderId,
+      sentAt: new Date().toISOString(),
+    });
     relay.substituteKey(senderId, key);
     await waitForState(alice.chat.conversation.store, (state) => state.pendingPartnerKey);
     await alice.chat.delivery.syncNow();

@@ -9,7 +9,9 @@ import {
 } from '../support/messaging-steps';
 
 describe('an edit', () => {
-  test('replaces the text and leaves no copy of the old one', async ({ couple: { alice, bob } }) => {
+  test('replaces the text and leaves no copy of the old one', async ({
+    couple: { alice, bob },
+  }) => {
     await alice.chat.messages.editMessage(await deliverText(alice, 'at seven'), 'at eight');
     await waitUntilSettled(alice, bob);
 

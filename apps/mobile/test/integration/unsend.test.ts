@@ -12,7 +12,9 @@ import {
 const TEXT = 'the surprise is on saturday';
 const REMOVED = [{ state: 'unsent', body: null }];
 
-test('an unsent message leaves a placeholder on both phones', async ({ couple: { alice, bob } }) => {
+test('an unsent message leaves a placeholder on both phones', async ({
+  couple: { alice, bob },
+}) => {
   await alice.chat.messages.unsendMessage(await deliverText(alice, TEXT));
   await waitUntilSettled(alice, bob);
 

@@ -1,6 +1,6 @@
+import { test as baseTest } from '.';
 import { InMemoryServer } from './in-memory-server';
 import { waitUntilSettled } from './messaging-steps';
-import { test as baseTest } from '.';
 
 /** Here `couple` talks through `relay`, from before they pair. */
 export const test = baseTest.extend<{ relay: InMemoryServer }>({

@@ -97,7 +97,9 @@ export class InMemoryServer {
       return { id: envelope.id, sentAt: envelope.sentAt };
     };
     socket.join(accountId);
-    socket.on('envelope:send', ({ envelopes }, ack) => ack({ results: envelopes.map(acceptEnvelope) }));
+    socket.on('envelope:send', ({ envelopes }, ack) =>
+      ack({ results: envelopes.map(acceptEnvelope) }),
+    );
     socket.on('envelope:unsend', ({ envelope }, ack) => ack(acceptEnvelope(envelope)));
     socket.on('envelope:sync', ({ cursor }, ack) => {
       const envelopes = this.deliverableEnvelopes
