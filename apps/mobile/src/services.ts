@@ -4,6 +4,7 @@ import { startLocaleSync } from './account/locale-sync';
 import { ProfileService } from './account/profile-service';
 import { SocketClient } from './api/socket-client';
 import { AppLockService } from './app-lock/app-lock-service';
+import { CallService } from './calls/call-service';
 import { LocalizationService } from './i18n/localization-service';
 import type { Conversation } from './messaging/conversation';
 import { DeliveryService } from './messaging/delivery-service';
@@ -15,9 +16,13 @@ import { ReadTracker } from './messaging/read-tracker';
 import { Timeline } from './messaging/timeline';
 import { TypingService } from './messaging/typing-service';
 import { VerificationService } from './messaging/verification-service';
+import { startMissedCallNotifications } from './notifications/missed-calls';
+import { startPushCleanup, startPushRegistration } from './notifications/push-registration';
+import { startPushSync } from './notifications/push-sync';
 import { PairingService } from './pairing/pairing-service';
 import type { Platform } from './platform';
 import { PreferencesService } from './preferences/preferences-service';
+import { SubscriptionService } from './subscription/subscription-service';
 import { createScope, type ReadonlyStore, stopAll, type Stoppable } from './utils/store';
 
 /** Live as long as the process. */
@@ -39,6 +44,7 @@ export interface SessionServices extends Stoppable {
   profile: ProfileService;
   deviceKey: DeviceKeyService;
   pairing: PairingService;
+  subscription: SubscriptionService;
   chat: ReadonlyStore<ChatServices | null>;
 }
 
@@ -51,6 +57,7 @@ export interface ChatServices extends Stoppable {
   readTracker: ReadTracker;
   typing: TypingService;
   verification: VerificationService;
+  calls: CallService;
 }
 
 type AppScope = Omit<Services, 'session' | 'stop'>;
@@ -58,20 +65,25 @@ type SessionScope = Omit<SessionServices, 'chat' | 'stop'>;
 
 function startChat(app: AppScope, session: SessionScope, conversation: Conversation): ChatServices {
   const { platform } = app;
-  const { socket, pairing, profile } = session;
+  const { socket, pairing, profile, subscription } = session;
+  const { http } = session.account;
   const refreshPair = (): Promise<void> => pairing.refreshPair();
   const delivery = new DeliveryService({ conversation, socket, platform, refreshPair });
+  const { receiver } = delivery;
   const messages = new MessageService(conversation, socket);
   const timeline = new Timeline(conversation, platform.clock);
   const readTracker = new ReadTracker(conversation, timeline, app.appLock.store, platform);
-  const typing = new TypingService(conversation, socket, platform.clock, delivery.receiver);
+  const typing = new TypingService(conversation, socket, platform.clock, receiver);
   const verification = new VerificationService(conversation);
+  const calls = new CallService({ platform, conversation, socket, http, receiver, subscription });
 
-  const running = { delivery, timeline, readTracker, typing };
+  const running = { calls, delivery, timeline, readTracker, typing };
   const backgroundTasks = [
     startProfileSharing(conversation, profile.store, platform),
     startKeyRenewal(conversation, platform.clock),
-    startExpiry(conversation, delivery.receiver, platform),
+    startPushSync(platform.push, delivery),
+    startExpiry(conversation, receiver, platform),
+    startMissedCallNotifications(calls.callMissed, app.localization, platform),
   ];
   const stop = (): void => stopAll([...Object.values(running), ...backgroundTasks]);
   return { ...running, conversation, messages, verification, stop };
@@ -84,15 +96,21 @@ function startSession(app: AppScope, account: SignedInAccount): SessionServices 
   const profile = new ProfileService(account);
   const deviceKey = new DeviceKeyService(account, socket, clock);
   const pairing = new PairingService({ account, socket, clock, deviceKeyStore: deviceKey.store });
+  const subscription = new SubscriptionService(account, socket, platform);
+  const pushRegistration = startPushRegistration(account.http, socket, platform);
   const localeSync = startLocaleSync(account.http, app.localization.store, clock);
 
-  const session = { account, socket, profile, deviceKey, pairing };
+  const session = { account, socket, profile, deviceKey, pairing, subscription };
   const chat = createScope(
     pairing.store,
     (state) => state.conversation,
     (conversation) => startChat(app, session, conversation),
   );
-  return { ...session, chat, stop: () => stopAll([chat, pairing, localeSync, socket]) };
+  return {
+    ...session,
+    chat,
+    stop: () => stopAll([chat, pairing, subscription, pushRegistration, localeSync, socket]),
+  };
 }
 
 /** Starts the app's services. They run outside React, because a ring can launch the app unseen. */
@@ -101,6 +119,7 @@ export function createServices(platform: Platform): Services {
   const localization = new LocalizationService(platform, preferences);
   const appLock = new AppLockService(platform);
   const account = new AccountService(platform);
+  const pushCleanup = startPushCleanup(account.store, platform.push);
 
   const app = { platform, preferences, localization, appLock, account };
   const session = createScope(
@@ -114,7 +133,7 @@ export function createServices(platform: Platform): Services {
     ...app,
     session,
     stop(): Promise<void> {
-      stopAll([session, appLock, localization]);
+      stopAll([session, pushCleanup, appLock, localization]);
       return account.stop();
     },
   };

@@ -1,3 +1,4 @@
+export * from './attachment';
 export * from './bytes';
 export * from './chain';
 export * from './envelope';

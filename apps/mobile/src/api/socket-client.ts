@@ -21,6 +21,7 @@ interface Requests {
 interface ServerEvents {
   'envelope:new': Schemas['NewEnvelopesEvent'];
   'pair:changed': Schemas['PairChangedEvent'];
+  'call:changed': Schemas['CallChangedEvent'];
   presence: Schemas['PresenceEvent'];
 }
 

@@ -98,9 +98,13 @@ export class Timeline {
     this.refreshTask.stop();
   }
 
-  /** How many of the current messages stay when a page is added. */
+  /**
+   * How many of the current messages stay when a page is added. A full window shrinks instead of
+   * sliding, because FlashList keeps its scroll position only when the item count changes.
+   */
   private getKeptCount(): number {
-    return Math.min(this.store.getState().messages.length, MAX_WINDOW_SIZE - PAGE_SIZE);
+    const { length } = this.store.getState().messages;
+    return length + PAGE_SIZE > MAX_WINDOW_SIZE ? MAX_WINDOW_SIZE / 2 : length;
   }
 
   private async reloadWindow(database: Database, state: TimelineState): Promise<TimelineWindow> {

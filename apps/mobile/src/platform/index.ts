@@ -1,5 +1,8 @@
 import type { ReadonlyStore } from '../utils/store';
 import type { DeviceAuthentication } from './app-lock';
+import type { Billing } from './billing';
+import type { CallAudio } from './call-audio';
+import type { CallUi } from './call-ui';
 import type { Clock } from './clock';
 import type {
   AppConfig,
@@ -11,11 +14,14 @@ import type {
   NetworkState,
 } from './device';
 import type { Layout } from './layout';
+import type { MediaPlatform } from './media';
 import type { Permissions } from './permissions';
+import type { Push } from './push';
 import type { DatabaseStorage, KeyValueStorage, SecureStorage } from './storage';
+import type { WebRtc } from './webrtc';
 
 /** Everything that the app needs from the phone. An entry point builds it and hands it in. */
-export interface Platform {
+export interface Platform extends MediaPlatform {
   config: AppConfig;
   clock: Clock;
 
@@ -27,6 +33,12 @@ export interface Platform {
   network: ReadonlyStore<NetworkState>;
   appState: ReadonlyStore<AppState>;
   deviceLocale: ReadonlyStore<DeviceLocale>;
+
+  billing: Billing;
+  push: Push;
+  callAudio: CallAudio;
+  callUi: CallUi;
+  webRtc: WebRtc;
 
   clipboard: Clipboard;
   deviceAuthentication: DeviceAuthentication;
