@@ -6,22 +6,25 @@ import workletsManifest from 'react-native-worklets/package.json' with { type: '
 
 const CACHE_DIRECTORY = path.join(import.meta.dirname, '../node_modules/.cache/worklets');
 
-const BABEL_OPTIONS = {
-  babelrc: false,
-  configFile: false,
-  sourceMaps: true,
-  parserOpts: { plugins: ['jsx'] },
-  plugins: [
-    ['react-native-worklets/plugin', { omitNativeOnlyData: true, disableSourceMaps: true }],
-  ],
-};
+function createBabelOptions(filename) {
+  return {
+    babelrc: false,
+    configFile: false,
+    sourceMaps: true,
+    parserOpts: { plugins: /\.tsx?$/.test(filename) ? ['jsx', 'typescript'] : ['jsx'] },
+    plugins: [
+      ['react-native-worklets/plugin', { omitNativeOnlyData: true, disableSourceMaps: true }],
+    ],
+  };
+}
 
 /** Babel is most of a build's time, and nearly all of its input is unchanged library code. */
 function transformWithCache(source, filename) {
-  const cacheKey = JSON.stringify([workletsManifest.version, BABEL_OPTIONS, filename, source]);
+  const options = createBabelOptions(filename);
+  const cacheKey = JSON.stringify([workletsManifest.version, options, filename, source]);
   const cachePath = path.join(CACHE_DIRECTORY, hash('sha256', cacheKey));
   if (!existsSync(cachePath)) {
-    const { code, map } = transformSync(source, { ...BABEL_OPTIONS, filename });
+    const { code, map } = transformSync(source, { ...options, filename });
     const temporaryPath = `${cachePath}.${process.pid}`;
     mkdirSync(CACHE_DIRECTORY, { recursive: true });
     writeFileSync(temporaryPath, JSON.stringify({ code, map }));

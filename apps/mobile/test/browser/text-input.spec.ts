@@ -17,7 +17,7 @@ test('text over 4,000 characters is refused and stays in the composer', async ({
 
   await alice.pasteText(getComposer(alice), text);
 
-  await expect(alice.getText('chat.tooLong', { count: 1 })).toBeVisible();
+  await expect(alice.getText('chat.tooLong')).toBeVisible();
   await expect(alice.getButton('chat.send')).toBeDisabled();
   await expect(getComposer(alice)).toHaveValue(text);
 });
