@@ -92,8 +92,8 @@ class ApnsClient:
         now = int(time.time())
         if now - self._provider_token_issued_at >= PROVIDER_TOKEN_LIFETIME_SEC:
             claims = {"iss": settings.APNS_TEAM_ID, "iat": now}
-            headers = {"kid": settings.APNS_KEY_ID}
-            self._provider_token = jwt.encode(claims, settings.APNS_PRIVATE_KEY, "ES256", headers)
+            key = jwt.Key.load(settings.APNS_PRIVATE_KEY, "ES256")
+            self._provider_token = jwt.encode(claims, key, headers={"kid": settings.APNS_KEY_ID})
             self._provider_token_issued_at = now
         return self._provider_token
 

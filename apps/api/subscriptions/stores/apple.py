@@ -90,8 +90,8 @@ def create_api_token() -> str:
         "aud": "appstoreconnect-v1",
         "bid": settings.IOS_BUNDLE_ID,
     }
-    headers = {"kid": settings.APP_STORE_KEY_ID}
-    return jwt.encode(claims, settings.APP_STORE_PRIVATE_KEY, "ES256", headers)
+    key = jwt.Key.load(settings.APP_STORE_PRIVATE_KEY, "ES256")
+    return jwt.encode(claims, key, headers={"kid": settings.APP_STORE_KEY_ID})
 
 
 class AppStoreClient:

@@ -91,7 +91,7 @@ def create_assertion() -> str:
         "iat": issued_at,
         "exp": issued_at + ASSERTION_LIFETIME_SEC,
     }
-    return jwt.encode(claims, settings.GOOGLE_PLAY_PRIVATE_KEY, "RS256")
+    return jwt.encode(claims, jwt.Key.load(settings.GOOGLE_PLAY_PRIVATE_KEY, "RS256"))
 
 
 class GooglePlayClient:

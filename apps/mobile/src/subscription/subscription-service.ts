@@ -1,5 +1,4 @@
 import { createStore } from 'zustand/vanilla';
-
 import type { SignedInAccount } from '../account/account-service';
 import { hasErrorCode } from '../api/api-error';
 import type { SocketClient } from '../api/socket-client';
