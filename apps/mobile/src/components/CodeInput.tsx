@@ -89,7 +89,7 @@ export function CodeDisplay({
       style={[styles.cells, leftToRightRow]}
     >
       {characters.map((character, index) => (
-        <View key={index} style={styles.cell}>
+        <View key={index} style={[styles.cell, isDimmed && styles.dimmedCell]}>
           <Text variant="code" isLatin color={isDimmed ? 'textSecondary' : 'textPrimary'}>
             {character}
           </Text>
@@ -112,6 +112,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.surface,
     backgroundColor: colors.surface,
   },
+  dimmedCell: { borderColor: colors.border, backgroundColor: colors.transparent },
   invalidCell: { borderColor: colors.textError },
   character: { ...getTextStyle('code', true), color: colors.textPrimary },
 }));

@@ -1,4 +1,4 @@
-import HeartCrack from 'lucide-react-native/icons/heart-crack';
+import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import { Component, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { logError } from '../utils/errors';
@@ -13,7 +13,7 @@ function CrashScreen({ onRetry }: { onRetry: () => void }): ReactElement {
       hasMargins={false}
       footer={<Button label={t('common.continue')} onPress={onRetry} />}
     >
-      <EmptyState icon={HeartCrack} title={t('errors.crashTitle')} body={t('errors.crashBody')} />
+      <EmptyState icon={LifeBuoy} title={t('errors.crashTitle')} body={t('errors.crashBody')} />
     </ScrollScreen>
   );
 }

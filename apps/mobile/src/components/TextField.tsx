@@ -55,6 +55,7 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surface,
     color: colors.textPrimary,
   },
-  focused: { borderColor: colors.textAccent },
+  // The accent is too close to the error colour to tell the two states apart.
+  focused: { borderColor: colors.textSecondary },
   invalid: { borderColor: colors.textError },
 }));

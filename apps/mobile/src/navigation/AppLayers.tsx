@@ -9,6 +9,7 @@ import { useStore } from 'zustand';
 import { ErrorBoundary, SheetHost, ToastHost } from '../components';
 import { useLayoutDirection, useServices } from '../hooks';
 import { AppLockLayer } from '../screens/app-lock/AppLockLayer';
+import { CallLayer } from '../screens/call/CallLayer';
 import { LaunchScreen } from '../screens/launch/LaunchScreen';
 import { ThemeProvider, themes, useTheme } from '../theme';
 import { RootNavigator } from './RootNavigator';
@@ -44,11 +45,13 @@ export function AppLayers(): ReactElement {
     <ErrorBoundary>
       <NavigationContainer theme={navigationTheme} direction={direction}>
         <SheetHost>
-          <AppLockLayer>
-            <SheetHost>
-              <RootNavigator stage={stage} />
-            </SheetHost>
-          </AppLockLayer>
+          <CallLayer>
+            <AppLockLayer>
+              <SheetHost>
+                <RootNavigator stage={stage} />
+              </SheetHost>
+            </AppLockLayer>
+          </CallLayer>
         </SheetHost>
       </NavigationContainer>
       <ToastHost />

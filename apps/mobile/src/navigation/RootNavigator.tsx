@@ -4,6 +4,7 @@ import { ChatScreen } from '../screens/chat/ChatScreen';
 import { LaunchScreen } from '../screens/launch/LaunchScreen';
 import { SessionReplacedScreen } from '../screens/launch/SessionReplacedScreen';
 import { StorageErrorScreen } from '../screens/launch/StorageErrorScreen';
+import { ChatNotifications } from '../screens/notifications/ChatNotifications';
 import { EmailScreen } from '../screens/onboarding/EmailScreen';
 import { KeySetupScreen } from '../screens/onboarding/KeySetupScreen';
 import { NameScreen } from '../screens/onboarding/NameScreen';
@@ -27,6 +28,15 @@ const Stack = createNativeStackNavigator<RootStackParams>();
 
 function renderInBrandTheme({ children }: { children: ReactNode }): ReactElement {
   return <ThemeProvider name="brand">{children}</ThemeProvider>;
+}
+
+function renderWithNotifications({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <>
+      {children}
+      <ChatNotifications />
+    </>
+  );
 }
 
 const BRAND = { layout: renderInBrandTheme };
@@ -69,7 +79,7 @@ const ROUTES_BY_STAGE: Record<AppStage, ReactElement> = {
   justPaired: <Stack.Screen name="Paired" component={PairedScreen} {...BRAND} {...FADE} />,
   paired: (
     <>
-      <Stack.Screen name="Chat" component={ChatScreen} {...FADE} />
+      <Stack.Screen name="Chat" component={ChatScreen} layout={renderWithNotifications} {...FADE} />
       {SETTINGS_ROUTES}
       <Stack.Screen
         name="Paywall"

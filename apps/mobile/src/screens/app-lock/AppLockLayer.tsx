@@ -1,13 +1,18 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { useServices } from '../../hooks';
+import { useOptionalStore, useServiceScopes } from '../../hooks';
 import { ThemeProvider } from '../../theme';
 import { LockScreen } from './LockScreen';
 
 /** Covers `children` while the app is locked. They stay mounted, so nothing in progress is lost. */
 export function AppLockLayer({ children }: { children: ReactNode }): ReactElement {
-  const isLocked = useStore(useServices().appLock.store, (state) => state.isLocked);
+  const { services, chat } = useServiceScopes();
+  const isLocked = useStore(services.appLock.store, (state) => state.isLocked);
+  const isCallOnScreen = useOptionalStore(
+    chat?.calls.store,
+    (state) => state.call !== null && !state.isMinimized,
+  );
   return (
     <View style={styles.fill}>
       <View
@@ -20,7 +25,7 @@ export function AppLockLayer({ children }: { children: ReactNode }): ReactElemen
       {isLocked && (
         <View style={StyleSheet.absoluteFill}>
           <ThemeProvider name="brand">
-            <LockScreen isCovered={false} />
+            <LockScreen isCovered={isCallOnScreen === true} />
           </ThemeProvider>
         </View>
       )}

@@ -26,13 +26,13 @@ export function LockScreen({ isCovered }: LockScreenProps): ReactElement {
   const promptOnce = useEffectEvent(() => {
     if (hasPromptedRef.current) return;
     hasPromptedRef.current = true;
-    Keyboard.dismiss();
     unlocking.run();
   });
   useEffect(() => {
     if (isActive && !isCovered && !isDeviceLocked) promptOnce();
   }, [isActive, isCovered, isDeviceLocked]);
 
+  useEffect(() => Keyboard.dismiss(), []);
   useBackButton(!isCovered, () => BackHandler.exitApp());
 
   return (

@@ -5,6 +5,9 @@ import { Header, Logo, Row, ScrollScreen, Section, Text } from '../../components
 import { useLanguage, useOptionalStore, useServiceScopes } from '../../hooks';
 import type { ScreenProps } from '../../navigation/routes';
 import { spacing } from '../../theme';
+import { DeliverySettingRows } from '../notifications/DeliverySettingRows';
+import { NotificationBanner } from '../notifications/NotificationBanner';
+import { SubscriptionRow } from '../subscription/SubscriptionRow';
 import { AccountSection } from './AccountSection';
 import { AppearanceRow } from './AppearanceRow';
 import { PairRows } from './PairRows';
@@ -21,11 +24,15 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
 
   return (
     <ScrollScreen header={<Header title={t('settings.title')} />} hasMargins={false}>
+      {hasPartner && <NotificationBanner />}
       <ProfileRow onPress={() => navigation.navigate('Profile')} />
-      {hasPartner && (
+      {hasPartner ? (
         <Section title={t('settings.sections.pair')}>
           <PairRows />
+          <SubscriptionRow />
         </Section>
+      ) : (
+        <SubscriptionRow />
       )}
       <Section title={t('settings.sections.phone')}>
         <Row
@@ -40,6 +47,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
           hasChevron
           onPress={() => navigation.navigate('Language')}
         />
+        <DeliverySettingRows />
       </Section>
       <Section title={t('settings.sections.about')}>
         <Row
