@@ -1,10 +1,17 @@
 import type { LaunchOptions } from '@playwright/test';
 import which from 'which';
 
+/** The headless shell is first because it opens a browser context with a third of the CPU time. */
+const EXECUTABLE_NAMES = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+  '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome',
+];
+
 function findChromium(): string {
-  const candidates = process.env.CHROMIUM_PATH
-    ? [process.env.CHROMIUM_PATH]
-    : ['chromium', 'chromium-browser', 'google-chrome'];
+  const candidates = process.env.CHROMIUM_PATH ? [process.env.CHROMIUM_PATH] : EXECUTABLE_NAMES;
   const executablePath = candidates
     .map((name) => which.sync(name, { nothrow: true }))
     .find(Boolean);
@@ -27,5 +34,6 @@ export const CHROMIUM_LAUNCH_OPTIONS: LaunchOptions = {
     '--autoplay-policy=no-user-gesture-required',
     '--disable-gpu',
     '--disable-quic',
+    '--font-render-hinting=none',
   ],
 };
