@@ -1,3 +1,4 @@
+import { Appearance } from 'react-native';
 import { createStore } from 'zustand/vanilla';
 import {
   type ChatServices,
@@ -56,6 +57,10 @@ export class PhoneControl {
   async exchangeNames(name: string): Promise<void> {
     await this.session.profile.updateProfile({ name });
     await waitForPartner(this.services);
+  }
+
+  setColorScheme(colorScheme: 'light' | 'dark'): void {
+    Appearance.setColorScheme(colorScheme);
   }
 
   advanceClock(durationMs: number): void {

@@ -55,8 +55,13 @@ body {
   z-index: 100;
   justify-content: space-between;
   color: #fff;
+  /* react-native-web ignores StatusBar, so the bars invert whatever is under them. */
   mix-blend-mode: difference;
   pointer-events: none;
+}
+
+.lock-screen ~ .system-bars {
+  mix-blend-mode: normal;
 }
 
 .status-bar {

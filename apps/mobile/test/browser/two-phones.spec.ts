@@ -54,11 +54,14 @@ test('the offline switch disconnects only its own phone', async ({ page }) => {
   await expect(getPhone(page, 'Phone B').getByText('Waiting for network')).toBeHidden();
 });
 
-test("the theme switch changes the phones' system theme", async ({ page }) => {
+test('the theme switch turns the phones dark', async ({ page }) => {
+  await pairAndSend(page, 'Hello');
+
   await page.getByLabel('Dark mode').check();
 
-  const body = getPhone(page, 'Phone B').locator('body');
-  await expect
-    .poll(() => body.evaluate(() => matchMedia('(prefers-color-scheme: dark)').matches))
-    .toBe(true);
+  const darkThemeTextColor = 'rgb(247, 238, 226)';
+  await expect(getPhone(page, 'Phone B').getByRole('textbox')).toHaveCSS(
+    'color',
+    darkThemeTextColor,
+  );
 });

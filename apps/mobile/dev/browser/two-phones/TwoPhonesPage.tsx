@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import logoUrl from '../logo.svg';
 import type { PhoneControl } from '../phone-control';
 import { DevInbox } from './DevInbox';
@@ -10,10 +10,15 @@ export function TwoPhonesPage(): ReactElement {
   const [firstPhone, setFirstPhone] = useState<PhoneControl | null>(null);
   const [secondPhone, setSecondPhone] = useState<PhoneControl | null>(null);
   const [isDark, setIsDark] = useState(() => matchMedia('(prefers-color-scheme: dark)').matches);
+  const colorScheme = isDark ? 'dark' : 'light';
 
-  // A frame's prefers-color-scheme follows the color-scheme of its iframe element.
+  useEffect(() => {
+    firstPhone?.setColorScheme(colorScheme);
+    secondPhone?.setColorScheme(colorScheme);
+  }, [firstPhone, secondPhone, colorScheme]);
+
   return (
-    <main style={{ colorScheme: isDark ? 'dark' : 'light' }}>
+    <main style={{ colorScheme }}>
       <div className="sidebar">
         <header>
           <img src={logoUrl} alt="" />

@@ -133,9 +133,10 @@ button {
   footer {
     display: flex;
     align-items: center;
-    gap: 20px;
+    gap: 14px;
     height: 52px;
-    padding-inline: 28px;
+    padding-inline: 20px;
+    font-size: 14px;
   }
 
   h2 {
