@@ -40,7 +40,7 @@ export class SubscriptionService {
   private readonly task: RetryingTask;
   private readonly requestMutex = new Mutex();
   private readonly unsubscribers: Unsubscribe[];
-  private queuedProof: PurchaseProof | null = null;
+  private readonly queuedProofs = new Map<string, PurchaseProof>();
   private hasFinishedPurchase = false;
   private hasOpenedManagement = false;
 
@@ -110,16 +110,18 @@ export class SubscriptionService {
   }
 
   private queueProof(proof: PurchaseProof): void {
-    this.queuedProof = proof;
+    this.queuedProofs.set(proof.token, proof);
     void this.refresh();
   }
 
   private async syncPurchases(): Promise<void> {
     await this.updateEntitlement(() => this.account.http.sendRequest('get', '/subscription'));
-    const proof = this.queuedProof ?? (await this.findProofToVerify());
-    if (!proof) return;
-    await this.verifyProof(proof);
-    if (this.queuedProof === proof) this.queuedProof = null;
+    const ownedProof = await this.findProofToVerify();
+    if (ownedProof) this.queuedProofs.set(ownedProof.token, ownedProof);
+    for (const [token, proof] of this.queuedProofs) {
+      await this.verifyProof(proof);
+      this.queuedProofs.delete(token);
+    }
   }
 
   /** Finds a purchase that an earlier run of the app left unfinished, or that the user changed. */
