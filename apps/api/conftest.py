@@ -13,7 +13,9 @@ from testing.sockets import SocketClient
 hypothesis_settings.register_profile(
     "seeded", derandomize=True, deadline=None, suppress_health_check=list(HealthCheck)
 )
-hypothesis_settings.load_profile("seeded")
+hypothesis_settings.register_profile(
+    "thorough", hypothesis_settings.get_profile("seeded"), max_examples=2000
+)
 
 
 @pytest.fixture(autouse=True)

@@ -60,7 +60,7 @@ def authorize_upload(
 
 
 def store_blob(key: UUID, account_id: UUID, body: BodyStream) -> None:
-    membership = get_membership(account_id)
+    membership = authorize_upload(key, account_id, size=0)
     blob = Blob.objects.create(delete_at=timezone.now() + UNREFERENCED_RETENTION)
     try:
         release_connection()

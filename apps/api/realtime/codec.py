@@ -4,7 +4,7 @@ from types import SimpleNamespace
 from typing import Any
 
 import orjson
-from socketio.packet import Packet
+from socketio.packet import EVENT, Packet
 
 
 def dumps(value: Any, **kwargs: Any) -> str:
@@ -21,3 +21,9 @@ class JsonPacket(Packet):  # type: ignore[misc]
     uses_binary_events = False
     allow_binary_packets = False
     json = SimpleNamespace(dumps=dumps, loads=loads)
+
+    def decode(self, encoded_packet: str) -> None:
+        super().decode(encoded_packet)
+        # python-socketio would run the life cycle handler of that name with the client's arguments.
+        if self.packet_type == EVENT and self.data[0] in ("connect", "disconnect"):
+            raise ValueError(f"The event name {self.data[0]} is reserved.")

@@ -41,7 +41,7 @@ class SocketPacer:
         self._unauthenticated_frame_count = 0
 
     async def receive_frame(self) -> Message:
-        while self.bucket and (debt_sec := self.bucket.get_debt_sec()):
+        while self.bucket and (debt_sec := self.bucket.get_debt_sec()):  # noqa: ASYNC110
             await asyncio.sleep(debt_sec)
         message = await self._receive()
         if self.bucket:

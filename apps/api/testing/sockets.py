@@ -18,9 +18,9 @@ class HandshakeRefusedError(Exception):
         self.body = body
 
 
-def open_websocket(url, origin=None):
+def open_websocket(url, origin=None, pair_id=""):
     websocket = connect(
-        f"{url.replace('http', 'ws', 1)}/socket.io/?EIO=4&transport=websocket",
+        f"{url.replace('http', 'ws', 1)}/socket.io/?EIO=4&transport=websocket&pairId={pair_id}",
         origin=origin,
         legacy=True,
         proxy=None,
@@ -34,8 +34,8 @@ def open_websocket(url, origin=None):
 class SocketClient:
     """A blocking Socket.IO client. It reads on the test's thread, so events keep their order."""
 
-    def __init__(self, url, auth):
-        self.websocket = open_websocket(url)
+    def __init__(self, url, auth, pair_id=""):
+        self.websocket = open_websocket(url, pair_id=pair_id)
         self._events = []
         self._ack_ids = count(1)
         self.websocket.send(CONNECT + json.dumps(auth))

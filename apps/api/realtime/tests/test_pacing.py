@@ -1,3 +1,4 @@
+from itertools import count
 from types import SimpleNamespace
 
 import pytest
@@ -17,7 +18,7 @@ def bucket_clock(monkeypatch, settings):
     clock = SimpleNamespace(now=0, monotonic=lambda: clock.now)
     monkeypatch.setattr(pacing, "time", clock)
     yield clock
-    clock.now += 3600
+    clock.monotonic = count(start=10_000, step=100).__next__
 
 
 def test_cost_beyond_the_burst_is_repaid_at_the_rate(bucket_clock):
