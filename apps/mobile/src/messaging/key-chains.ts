@@ -21,6 +21,12 @@ function usesSessionKey(kind: EnvelopeKind): boolean {
   return kind === 'keyUpdate' || kind === 'typing';
 }
 
+function namesCurrentKeys({ record }: Transaction, envelope: Envelope): boolean {
+  return (
+    envelope.senderKeyId === record.partnerKey.id && envelope.recipientKeyId === record.ownKeyId
+  );
+}
+
 /** Returns the key for the user's envelope `sequenceNumber`, and erases the used chain key. */
 export function takeSendingKey(
   transaction: Transaction,
@@ -43,9 +49,9 @@ export function openEnvelope(
   sessionKey: Uint8Array,
   envelope: Envelope,
 ): unknown {
-  const { receivingChain, partnerKey, ownKeyId } = transaction.record;
-  if (envelope.senderKeyId !== partnerKey.id || envelope.recipientKeyId !== ownKeyId) return null;
+  if (!namesCurrentKeys(transaction, envelope)) return null;
 
+  const { receivingChain } = transaction.record;
   const chainId = readChainId(envelope);
   if (!receivingChain || usesSessionKey(envelope.kind)) {
     return chainId === SESSION_CHAIN_ID ? decryptEnvelope(envelope, sessionKey) : null;
@@ -91,7 +97,8 @@ export async function renewOfferIfDue(transaction: Transaction): Promise<void> {
 /** Call when `envelope` did not decrypt. Under the offered chain id, its `keyAccept` was lost. */
 export function recoverFromLostAccept(transaction: Transaction, envelope: Envelope): void {
   const { offeredKeyPair, lastOfferedChainId } = transaction.record;
-  if (offeredKeyPair && readChainId(envelope) === lastOfferedChainId) {
+  if (!offeredKeyPair || !namesCurrentKeys(transaction, envelope)) return;
+  if (readChainId(envelope) === lastOfferedChainId) {
     transaction.updateRecord({ needsKeyOffer: true });
   }
 }

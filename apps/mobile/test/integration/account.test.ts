@@ -73,7 +73,7 @@ describe('ending the pair', () => {
 
     await alice.session.pairing.leavePair();
 
-    expect(hasTextOnDisk(alice, 'our first message')).toBe(false);
+    expect(await hasTextOnDisk(alice, 'our first message')).toBe(false);
   });
 
   test.for([

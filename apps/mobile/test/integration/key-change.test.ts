@@ -26,7 +26,7 @@ describe('when the partner reinstalls', () => {
     const id = await alice.chat.messages.sendText('hello');
     await alice.waitForMessage({ id, state: 'sent' });
     await reinstallAndSignIn(bob);
-    await acceptNewKey(alice);
+    await acceptNewKey(alice, bob);
     await alice.waitForMessage({ id, state: 'failed' });
 
     await alice.chat.messages.retryMessage(id);
@@ -41,7 +41,7 @@ describe('when the partner reinstalls', () => {
     await reinstallAndSignIn(bob);
 
     alice.setOffline(false);
-    await acceptNewKey(alice);
+    await acceptNewKey(alice, bob);
 
     await expect.poll(() => bob.getTexts()).toEqual(['hello']);
   });
@@ -53,7 +53,7 @@ describe('when the partner reinstalls', () => {
     await alice.chat.delivery.syncNow();
     expect(alice.getTexts()).toEqual([]);
 
-    await acceptNewKey(alice);
+    await acceptNewKey(alice, bob);
 
     await expect.poll(() => alice.getTexts()).toEqual(['new phone']);
   });
@@ -63,7 +63,7 @@ describe('when the partner reinstalls', () => {
     await waitUntilSettled(alice, bob);
     await reinstallAndSignIn(bob);
 
-    await acceptNewKey(alice);
+    await acceptNewKey(alice, bob);
 
     const expected = { partnerProfile: { name: 'Alice' }, timer: { timerSec: 3600 } };
     await expect.poll(() => getRecord(bob)).toMatchObject(expected);
@@ -103,7 +103,7 @@ describe('a phone whose key was replaced', () => {
     await waitUntilSettled(alice);
 
     await replaceKey(environment, bob);
-    await acceptNewKey(alice);
+    await acceptNewKey(alice, bob);
 
     await expect.poll(() => bob.getTexts()).toEqual(['at eight']);
   });

@@ -16,7 +16,7 @@ describe('an edit', () => {
     await waitUntilSettled(alice, bob);
 
     expect(bob.getMessages()).toMatchObject([{ body: 'at eight', editedAt: expect.any(Number) }]);
-    expect(hasTextOnDisk(bob, 'at seven')).toBe(false);
+    expect(await hasTextOnDisk(bob, 'at seven')).toBe(false);
   });
 
   test('is refused after 15 minutes', async ({ couple: { alice }, environment }) => {

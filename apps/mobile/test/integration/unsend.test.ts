@@ -23,12 +23,15 @@ test('an unsent message leaves a placeholder on both phones', async ({
 
 test("an unsent text is in neither database's bytes", async ({ couple: { alice, bob } }) => {
   const id = await deliverText(alice, TEXT);
-  expect(hasTextOnDisk(bob, TEXT)).toBe(true);
+  expect(await hasTextOnDisk(bob, TEXT)).toBe(true);
 
   await alice.chat.messages.unsendMessage(id);
   await waitUntilSettled(alice, bob);
 
-  expect([hasTextOnDisk(alice, TEXT), hasTextOnDisk(bob, TEXT)]).toEqual([false, false]);
+  expect([await hasTextOnDisk(alice, TEXT), await hasTextOnDisk(bob, TEXT)]).toEqual([
+    false,
+    false,
+  ]);
 });
 
 test('a queued message that is unsent is never transmitted', async ({ couple: { alice, bob } }) => {

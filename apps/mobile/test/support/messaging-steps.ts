@@ -14,8 +14,8 @@ export function getAccountId(client: TestClient): string {
   return client.session.account.accountId;
 }
 
-export function hasTextOnDisk(client: TestClient, text: string): boolean {
-  return Buffer.from(client.device.databaseStorage.readBytes()).includes(text);
+export async function hasTextOnDisk(client: TestClient, text: string): Promise<boolean> {
+  return Buffer.from(await client.device.databaseStorage.readBytes()).includes(text);
 }
 
 async function syncAndCheckIdle(client: TestClient): Promise<boolean> {
@@ -59,10 +59,11 @@ export async function deliverAndReadText(
   return id;
 }
 
-export async function acceptNewKey(client: TestClient): Promise<void> {
+export async function acceptNewKey(client: TestClient, partner: TestClient): Promise<void> {
   const { conversation, verification } = client.chat;
-  const key = await waitForState(conversation.store, (record) => record.pendingPartnerKey);
-  await verification.acceptKey(key);
+  const expectedId = partner.chat.conversation.ownKey.id;
+  await waitForState(conversation.store, (record) => record.pendingPartnerKey?.id === expectedId);
+  await verification.acceptKey(getRecord(client).pendingPartnerKey);
 }
 
 export async function reinstallAndSignIn(client: TestClient): Promise<void> {
