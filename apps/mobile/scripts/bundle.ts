@@ -18,7 +18,8 @@ const HERMESC_PATHS: Partial<Record<NodeJS.Platform, string>> = {
   win32: 'win64-bin/hermesc.exe',
 };
 
-const sourceMapSchema = z.object({ sources: z.array(z.string()).nonempty() });
+/** Metro writes an index map, with one section per module. */
+const sourceMapSchema = z.object({ sections: z.array(z.object({ map: z.object({ sources: z.array(z.string()) }) })).nonempty() });
 
 /** Returns the bundle's path. Its source map is beside it. */
 function buildBundle(platformName: PlatformName): string {
@@ -40,8 +41,9 @@ function buildBundle(platformName: PlatformName): string {
 }
 
 function assertNoDevelopmentSources(bundlePath: string): void {
-  const { sources } = sourceMapSchema.parse(JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8')));
-  const developmentSources = findDevelopmentSources(APP_DIRECTORY, sources);
+  const { sections } = sourceMapSchema.parse(JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8')));
+  const sourcePaths = sections.flatMap((section) => section.map.sources);
+  const developmentSources = findDevelopmentSources(APP_DIRECTORY, sourcePaths);
   if (developmentSources.length > 0) {
     throw new Error(`${bundlePath} contains development code:\n${developmentSources.join('\n')}`);
   }

@@ -27,5 +27,18 @@ jest.mock('@dr.pogodin/react-native-fs', () => ({
   unlink: jest.fn(async () => {}),
 }));
 jest.mock('@op-engineering/op-sqlite', () => ({ open: jest.fn() }));
+
+// The app uses none of these at launch. Their adapters' tests provide their own mocks.
 jest.mock('react-native-incall-manager', () => ({}));
 jest.mock('react-native-webrtc', () => ({}));
+jest.mock('@react-native-camera-roll/camera-roll', () => ({}));
+jest.mock('@react-native-documents/picker', () => ({}));
+jest.mock('react-native-create-thumbnail', () => ({}));
+jest.mock('react-native-image-picker', () => ({}));
+jest.mock('react-native-nitro-image', () => ({}));
+jest.mock('react-native-nitro-sound', () => ({}));
+jest.mock('react-native-quick-base64', () => ({}));
+jest.mock('react-native-quick-crypto', () => ({}));
+jest.mock('react-native-share', () => ({}));
+jest.mock('react-native-video', () => ({}));
+jest.mock('react-native-vision-camera', () => ({}));
