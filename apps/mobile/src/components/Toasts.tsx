@@ -3,10 +3,11 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { announceText } from '../hooks/use-announcement';
-import { createThemedStyles, iconSizes, radii, sizes, spacing } from '../theme';
+import { createThemedStyles, durations, iconSizes, radii, sizes, spacing } from '../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
@@ -53,7 +54,14 @@ const TOAST_CONFIG: ToastConfig = {
 /** Draws the toasts, below the header so that its buttons stay reachable. */
 export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
-  return <Toast config={TOAST_CONFIG} topOffset={insets.top + sizes.header + spacing.sm} />;
+  const duration = useReducedMotion() ? 0 : durations.sheet;
+  return (
+    <Toast
+      config={TOAST_CONFIG}
+      animationConfig={{ type: 'timing', duration }}
+      topOffset={insets.top + sizes.header + spacing.sm}
+    />
+  );
 }
 
 const useStyles = createThemedStyles((colors) => ({

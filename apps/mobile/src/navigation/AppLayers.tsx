@@ -48,7 +48,10 @@ export function AppLayers(): ReactElement {
           <CallLayer>
             <AppLockLayer>
               <SheetHost>
-                <RootNavigator stage={stage} />
+                {/* A screen that fails to render must not take a call's controls with it. */}
+                <ErrorBoundary>
+                  <RootNavigator stage={stage} />
+                </ErrorBoundary>
               </SheetHost>
             </AppLockLayer>
           </CallLayer>

@@ -53,6 +53,7 @@ const SETTINGS_ROUTES = (
   </>
 );
 
+/** No route is presented as a modal: iOS would draw it above the sheets, the lock and the call. */
 const ROUTES_BY_STAGE: Record<AppStage, ReactElement> = {
   loading: <Stack.Screen name="Launch" component={LaunchScreen} {...BRAND} {...FADE} />,
   storageError: (

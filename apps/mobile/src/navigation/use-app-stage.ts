@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import { useOptionalStore, useServices, useServiceScopes } from '../hooks';
 
-const PAIRED_SCREEN_DURATION_MS = 1800;
+const INTERSTITIAL_DURATION_MS = 1800;
 
 /** Decides which routes exist. */
 export type AppStage =
@@ -32,18 +32,25 @@ function useAccountStage(): AppStage {
   return pairingStatus === 'loading' ? 'loading' : 'unpaired';
 }
 
-/** The account's stage, with a short `justPaired` between `unpaired` and `paired`. */
+function getInterstitialStage(previousStage: AppStage, stage: AppStage): AppStage | null {
+  if (previousStage === 'unpaired' && stage === 'paired') return 'justPaired';
+  // The keys are usually ready before the name is typed, and the user should still learn of them.
+  if (previousStage === 'needsName' && stage === 'unpaired') return 'needsKey';
+  return null;
+}
+
+/** The account's stage, delayed where a change of stage has a screen of its own. */
 export function useAppStage(): AppStage {
   const { clock } = useServices().platform;
   const stage = useAccountStage();
   const [previousStage, setPreviousStage] = useState(stage);
-  const isJustPaired = previousStage === 'unpaired' && stage === 'paired';
-  if (stage !== previousStage && !isJustPaired) setPreviousStage(stage);
+  const interstitialStage = getInterstitialStage(previousStage, stage);
+  if (stage !== previousStage && !interstitialStage) setPreviousStage(stage);
 
   useEffect(() => {
-    if (!isJustPaired) return undefined;
-    return clock.setTimer(() => setPreviousStage('paired'), PAIRED_SCREEN_DURATION_MS);
-  }, [clock, isJustPaired]);
+    if (!interstitialStage) return undefined;
+    return clock.setTimer(() => setPreviousStage(stage), INTERSTITIAL_DURATION_MS);
+  }, [clock, interstitialStage, stage]);
 
-  return isJustPaired ? 'justPaired' : stage;
+  return interstitialStage ?? stage;
 }

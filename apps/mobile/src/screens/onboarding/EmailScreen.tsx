@@ -28,6 +28,7 @@ export function EmailScreen({ navigation }: ScreenProps<'Email'>): ReactElement 
 
   return (
     <ScrollScreen
+      hasInput
       header={<Header />}
       footer={
         <Button

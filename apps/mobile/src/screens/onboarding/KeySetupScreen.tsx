@@ -34,7 +34,7 @@ export function KeySetupScreen(): ReactElement {
     <ScrollScreen hasMargins={false}>
       <EmptyState
         icon={KeyRound}
-        title={t('onboarding.keys.title')}
+        title={status === 'ready' ? t('onboarding.keys.readyTitle') : t('onboarding.keys.title')}
         body={t('onboarding.keys.body')}
       >
         <View style={styles.progress}>

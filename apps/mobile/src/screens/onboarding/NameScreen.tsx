@@ -9,6 +9,7 @@ export function NameScreen(): ReactElement {
   const form = useNameForm();
   return (
     <ScrollScreen
+      hasInput
       header={<Header leading="none" />}
       footer={
         <Button label={t('common.continue')} isLoading={form.isSaving} onPress={form.saveName} />

@@ -69,6 +69,7 @@ export function SignInCodeScreen({ route }: ScreenProps<'SignInCode'>): ReactEle
 
   return (
     <ScrollScreen
+      hasInput
       header={<Header />}
       footer={
         <>

@@ -35,6 +35,7 @@ export function PairingScreen({ navigation }: ScreenProps<'Pairing'>): ReactElem
 
   return (
     <ScrollScreen
+      hasInput
       header={
         <>
           {isOffline && (

@@ -28,6 +28,7 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>): ReactElem
 
   return (
     <ScrollScreen
+      hasInput
       header={<Header title={t('settings.profile.title')} />}
       footer={
         <Button
