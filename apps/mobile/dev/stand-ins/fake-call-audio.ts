@@ -1,5 +1,4 @@
 import { createStore } from 'zustand/vanilla';
-
 import type { CallAudio } from '../../src/platform/call-audio';
 
 interface CallAudioState {

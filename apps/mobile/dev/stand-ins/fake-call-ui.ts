@@ -1,5 +1,4 @@
 import { createStore } from 'zustand/vanilla';
-
 import type { CallUi, CallUiEvent, SystemCall } from '../../src/platform/call-ui';
 import type { Unsubscribe } from '../../src/utils/store';
 

@@ -1,5 +1,4 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-
 import { hasErrorCode } from '../api/api-error';
 import type { SocketClient } from '../api/socket-client';
 import type { Conversation } from '../messaging/conversation';

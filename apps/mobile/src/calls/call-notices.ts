@@ -1,5 +1,4 @@
 import { createStore } from 'zustand/vanilla';
-
 import type { Permissions } from '../platform/permissions';
 import { logError } from '../utils/errors';
 

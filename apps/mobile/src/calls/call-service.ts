@@ -1,6 +1,5 @@
 import { v4 as generateUuid } from 'uuid';
 import { createStore } from 'zustand/vanilla';
-
 import { hasErrorCode } from '../api/api-error';
 import type { HttpClient } from '../api/http-client';
 import type { Receiver } from '../messaging/receiver';
@@ -86,7 +85,7 @@ export class CallService {
     } catch (error) {
       // A call from the partner is ignored while this one is starting.
       this.refreshTask.requestRun();
-      if (!hasErrorCode(error, 'subscription_required')) return logError('placeCall', error);
+      if (!hasErrorCode(error, 'subscription_required')) { logError('placeCall', error); return; }
       this.dismissCall();
       await this.options.subscription.refresh();
       this.subscriptionRequired.emit(kind);
@@ -177,7 +176,7 @@ export class CallService {
     const openCall = this.findOpenCall();
     const serverCall = await api.fetchCurrentCall();
     // The response may be older than whatever changed the open call meanwhile.
-    if (this.findOpenCall() !== openCall) return this.refreshTask.requestRun();
+    if (this.findOpenCall() !== openCall) { this.refreshTask.requestRun(); return; }
 
     for (const id of ringIds) if (id !== serverCall?.id) this.stopSystemRing(id);
     if (serverCall) this.applyServerCall(serverCall);
@@ -215,7 +214,7 @@ export class CallService {
     const isFromKilledProcess = status === 'answered' || callerId === conversation.accountId;
     if (isFromKilledProcess || !this.checkPartnerKey()) {
       this.stopSystemRing(id);
-      return api.reportEnd(id, 'failed');
+      api.reportEnd(id, 'failed'); return;
     }
     const events = this.takeDeferredEvents(id);
     const call = this.openCall(createCallState(id, kind, 'callee'));

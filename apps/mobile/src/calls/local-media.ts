@@ -1,5 +1,4 @@
 import { createStore } from 'zustand/vanilla';
-
 import type { Platform } from '../platform';
 import type { CameraFacing, Capture, MediaTrack } from '../platform/webrtc';
 import { logError, StoppedError } from '../utils/errors';

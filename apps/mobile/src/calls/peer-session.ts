@@ -1,5 +1,4 @@
 import type { StoreApi } from 'zustand/vanilla';
-
 import type { Platform } from '../platform';
 import type { IceServer, MediaTrack, PeerConnection, Transceiver } from '../platform/webrtc';
 import { logRejection } from '../utils/errors';

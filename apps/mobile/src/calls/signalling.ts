@@ -1,5 +1,4 @@
 import { z } from 'zod';
-
 import type { Conversation } from '../messaging/conversation';
 import { enqueuePayload } from '../messaging/outbox';
 import type { Receiver } from '../messaging/receiver';

@@ -1,5 +1,4 @@
 import { type ReactElement, useEffect, useRef } from 'react';
-
 import type { CallVideoProps } from '../../../src/platform/webrtc';
 
 export function BrowserCallVideo({ track, isMirrored }: CallVideoProps): ReactElement {

@@ -5,7 +5,6 @@ import Phone from 'lucide-react-native/icons/phone';
 import PhoneOff from 'lucide-react-native/icons/phone-off';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
-
 import type { PhoneControl } from '../phone-control';
 
 /** The operating system's full-screen call, shown while the app itself is not on screen. */

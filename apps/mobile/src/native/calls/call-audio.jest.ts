@@ -1,5 +1,4 @@
 import { NativeModules, Platform } from 'react-native';
-
 import { createCallAudio } from './call-audio';
 
 // Runs the library's own JavaScript over a mock of its native module.

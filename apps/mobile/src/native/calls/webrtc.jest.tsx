@@ -1,6 +1,5 @@
 import { render } from '@testing-library/react-native';
 import { DeviceEventEmitter, NativeModules } from 'react-native';
-
 import { createWebRtc } from './webrtc';
 
 // Runs the library's own JavaScript over a mock of its native module.

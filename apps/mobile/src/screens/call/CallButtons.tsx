@@ -5,7 +5,6 @@ import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
-
 import { IconButton } from '../../components';
 import { useChat, useSession } from '../../hooks';
 import { useAppNavigation } from '../../navigation/routes';

@@ -1,7 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-
 import { Icon, Text, Touchable } from '../../components';
 import { useServices } from '../../hooks';
 import { type ColorName, radii, spacing, useTheme } from '../../theme';

@@ -9,7 +9,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-
 import type { ActiveCall } from '../../calls/active-call';
 import { canRedial } from '../../calls/call-state';
 import { useChat } from '../../hooks';

@@ -2,7 +2,6 @@ import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
-
 import { useOptionalStore, useServiceScopes } from '../../hooks';
 import { ThemeProvider, useTheme } from '../../theme';
 import { CallNoticeSheet } from './CallNoticeSheet';

@@ -6,7 +6,6 @@ import PhoneOutgoing from 'lucide-react-native/icons/phone-outgoing';
 import Video from 'lucide-react-native/icons/video';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import type { Message, SystemEvent } from '../../database/message';
 import { useChat, useFormatters } from '../../hooks';
 import { SECOND_MS } from '../../utils/time';

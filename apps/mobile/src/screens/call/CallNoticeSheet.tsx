@@ -1,7 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-
 import { Button, PermissionSheet, Sheet } from '../../components';
 import { useChat } from '../../hooks';
 

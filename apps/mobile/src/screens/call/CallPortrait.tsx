@@ -7,7 +7,6 @@ import Animated, {
   withRepeat,
   withTiming,
 } from 'react-native-reanimated';
-
 import { type CallState, isAwaitingAnswer } from '../../calls/call-state';
 import { Avatar, Text } from '../../components';
 import { useIsShortScreen, usePartner } from '../../hooks';

@@ -4,7 +4,6 @@ import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-
 import type { ActiveCall } from '../../calls/active-call';
 import { IconButton, Screen, Text } from '../../components';
 import { useBackButton, useChat, usePartner } from '../../hooks';

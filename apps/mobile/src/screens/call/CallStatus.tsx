@@ -1,7 +1,6 @@
 import type { ParseKeys } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import type { CallState, EndReason } from '../../calls/call-state';
 import { Text, type TextProps } from '../../components/Text';
 import { useAnnouncement, useNow } from '../../hooks';

@@ -6,7 +6,6 @@ import { useTranslation } from 'react-i18next';
 import { StatusBar, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
-
 import type { ActiveCall } from '../../calls/active-call';
 import { Icon, Text, Touchable } from '../../components';
 import { useChat } from '../../hooks';

@@ -2,7 +2,6 @@ import MicOff from 'lucide-react-native/icons/mic-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-
 import { Icon, Text } from '../../components';
 import { createThemedStyles, iconSizes, radii, spacing } from '../../theme';
 

@@ -8,7 +8,6 @@ import Animated, {
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
-
 import { useLayoutDirection, useServices } from '../../hooks';
 import type { CallVideoProps } from '../../platform/webrtc';
 import { createThemedStyles, durations, radii, spacing } from '../../theme';

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
-
 import { useServices } from '../../hooks';
 import type { CallVideoProps } from '../../platform/webrtc';
 import { useTheme } from '../../theme';

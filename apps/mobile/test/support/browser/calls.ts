@@ -1,0 +1,74 @@
+import { expect, type Locator } from '@playwright/test';
+import type { CallKind } from '../../../src/platform/call-ui';
+import type { TestPhone } from './test-phone';
+
+type MediaKind = 'audio' | 'video';
+
+interface ConnectionStats {
+  dtlsState?: string;
+  /** Changes with each ICE restart. */
+  iceUsername?: string;
+  candidateType?: string;
+  receivedPackets: Record<MediaKind, number>;
+}
+
+export function readConnectionStats({ page }: TestPhone): Promise<ConnectionStats> {
+  return page.evaluate(async () => {
+    const report = await window.phone.platform.webRtc.latestConnection?.getStats();
+    const stats = [...(report?.values() ?? [])];
+    const transport = stats.find(({ type }) => type === 'transport');
+    const candidatePair = report?.get(transport?.selectedCandidatePairId);
+    const inbound = stats.filter(({ type }) => type === 'inbound-rtp');
+    return {
+      dtlsState: transport?.dtlsState,
+      iceUsername: transport?.iceLocalUsernameFragment,
+      candidateType: report?.get(candidatePair?.localCandidateId)?.candidateType,
+      receivedPackets: {
+        audio: inbound.find(({ kind }) => kind === 'audio')?.packetsReceived ?? 0,
+        video: inbound.find(({ kind }) => kind === 'video')?.packetsReceived ?? 0,
+      },
+    };
+  });
+}
+
+/** Expects DTLS to be connected, and new packets of each kind to arrive on each phone. */
+export async function expectMediaToArrive(phones: TestPhone[], kinds: MediaKind[]): Promise<void> {
+  for (const phone of phones) {
+    await expect.poll(() => readConnectionStats(phone)).toMatchObject({ dtlsState: 'connected' });
+    for (const kind of kinds) {
+      const countPackets = async () => (await readConnectionStats(phone)).receivedPackets[kind];
+      await expect.poll(countPackets).toBeGreaterThan((await countPackets()) + 10);
+    }
+  }
+}
+
+export async function startTrial({ page }: TestPhone): Promise<void> {
+  expect(await page.evaluate(() => window.phone.session.subscription.purchase())).toBe('unlocked');
+}
+
+export async function placeCall(phone: TestPhone, kind: CallKind): Promise<void> {
+  await phone.getButton(`calls.${kind}Call`).click();
+}
+
+export async function connectCall(caller: TestPhone, callee: TestPhone, kind: CallKind) {
+  await startTrial(caller);
+  await placeCall(caller, kind);
+  await callee.getButton('calls.answer').click();
+  await expectMediaToArrive([caller, callee], ['audio']);
+}
+
+export async function waitForPushConnection({ page }: TestPhone): Promise<void> {
+  await page.waitForFunction(() => window.phone.platform.push.store.getState().isConnected);
+}
+
+export function getCallScreen({ page }: TestPhone): Locator {
+  return page.getByTestId('call-screen');
+}
+
+export function getSystemCallScreen({ page }: TestPhone): Locator {
+  return page.getByRole('region', { name: 'System call screen' });
+}
+
+export function listLiveTrackKinds({ page }: TestPhone): Promise<string[]> {
+  return page.evaluate(() => window.phone.platform.webRtc.listLiveTrackKinds());
+}
