@@ -1,16 +1,18 @@
-import { useCallback, useEffect, useRef, type ReactElement } from 'react';
+import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { Screen } from '../../components';
 import type { Message } from '../../database/message';
 import { useServices } from '../../hooks';
 import type { ScreenProps } from '../../navigation/routes';
+import { durations } from '../../theme';
 import { Composer } from './composer/Composer';
 import { ChatBanners } from './header/ChatBanners';
 import { ChatHeader } from './header/ChatHeader';
 import { MessageList, type MessageListHandle } from './list/MessageList';
 import { PartnerLeftFooter } from './PartnerLeftFooter';
-import { MessageSheets, type MessageSheetsHandle } from './sheet/MessageSheets';
+import { MessageSheets, type MessageSheetName } from './sheet/MessageSheets';
 import { useNewMessageAnnouncements, useRefusedUnsendNotice } from './use-chat-notices';
 import { useHasEnded } from './use-has-ended';
 import { useTrackedMessage } from './use-tracked-message';
@@ -19,7 +21,8 @@ export function ChatScreen({ route, navigation }: ScreenProps<'Chat'>): ReactEle
   const { haptics } = useServices().platform;
   const hasEnded = useHasEnded();
   const listRef = useRef<MessageListHandle>(null);
-  const sheetsRef = useRef<MessageSheetsHandle>(null);
+  const [selectedMessage, setSelectedMessage] = useTrackedMessage();
+  const [openSheet, setOpenSheet] = useState<MessageSheetName | null>(null);
   const [replyTarget, setReplyTarget] = useTrackedMessage();
   const [editTarget, setEditTarget] = useTrackedMessage();
   const requestedMessageId = route.params?.messageId;
@@ -44,10 +47,17 @@ export function ChatScreen({ route, navigation }: ScreenProps<'Chat'>): ReactEle
   const openOptions = useCallback(
     (message: Message) => {
       haptics.playEffect('impact');
-      sheetsRef.current?.openOptions(message);
+      setSelectedMessage(message);
+      setOpenSheet('options');
     },
-    [haptics],
+    [haptics, setSelectedMessage],
   );
+
+  // The other bubbles would compete with the one that the sheet lifts.
+  const listOpacity = selectedMessage && openSheet === 'options' ? 0 : 1;
+  const listStyle = useAnimatedStyle(() => ({
+    opacity: withTiming(listOpacity, { duration: durations.sheet }),
+  }));
 
   function handleSent(): void {
     setReplyTarget(null);
@@ -59,8 +69,10 @@ export function ChatScreen({ route, navigation }: ScreenProps<'Chat'>): ReactEle
       <ChatHeader />
       <ChatBanners />
       {/* It pads only by the keyboard's overlap, so the keyboard replaces the bottom inset. */}
-      <KeyboardAvoidingView behavior="padding" style={styles.conversation}>
-        <MessageList ref={listRef} onReply={startReply} onOpenOptions={openOptions} />
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <Animated.View style={[styles.fill, listStyle]}>
+          <MessageList ref={listRef} onReply={startReply} onOpenOptions={openOptions} />
+        </Animated.View>
         {hasEnded ? (
           <PartnerLeftFooter />
         ) : (
@@ -73,11 +85,19 @@ export function ChatScreen({ route, navigation }: ScreenProps<'Chat'>): ReactEle
           />
         )}
       </KeyboardAvoidingView>
-      <MessageSheets ref={sheetsRef} onReply={startReply} onEdit={setEditTarget} />
+      {selectedMessage && (
+        <MessageSheets
+          message={selectedMessage}
+          openSheet={openSheet}
+          onChangeSheet={setOpenSheet}
+          onReply={startReply}
+          onEdit={setEditTarget}
+        />
+      )}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  conversation: { flex: 1 },
+  fill: { flex: 1 },
 });

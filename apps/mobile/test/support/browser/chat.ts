@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { Locator } from '@playwright/test';
+import { expect, type Locator } from '@playwright/test';
 import type { NewMessageRow } from '../../../src/database/message-writes';
 import { buildLocalSortKey } from '../../../src/database/sort-key';
 import { splitIntoChunks } from '../../../src/utils/arrays';
@@ -41,8 +41,15 @@ export async function sendFromComposer(phone: TestPhone, text: string): Promise<
   await phone.getButton('chat.send').click();
 }
 
+/** Repeats the long press when the list cancels it by scrolling to a new message. */
 export async function openMessageSheet(phone: TestPhone, text: string): Promise<void> {
-  await phone.longPress(getMessage(phone, text).getByText(text));
+  const sheet = phone.getByRole('dialog', 'chat.actions.title');
+  await expect(sheet).toBeHidden();
+  await expect(async () => {
+    if (await sheet.isHidden())
+      await phone.longPress(getMessage(phone, text).getByText(text).first());
+    await expect(sheet).toBeVisible({ timeout: 3000 });
+  }).toPass({ timeout: 60_000 });
 }
 
 export async function markVerified(phone: TestPhone): Promise<void> {

@@ -51,5 +51,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.background,
     backgroundColor: colors.surface,
   },
-  overlapping: { marginTop: -spacing.sm, marginHorizontal: spacing.sm },
+  overlapping: { marginTop: spacing.xxs - spacing.sm, marginHorizontal: spacing.sm },
 }));

@@ -8,6 +8,7 @@ import { Avatar, Icon, Text, Touchable } from '../../../components';
 import { useChat, usePartner } from '../../../hooks';
 import { useAppNavigation } from '../../../navigation/routes';
 import { createThemedStyles, iconSizes, sizes, spacing } from '../../../theme';
+import { CallButtons } from '../../call/CallButtons';
 import { useHasEnded } from '../use-has-ended';
 import { ChatMenu } from './ChatMenu';
 import { HEADER_MAX_FONT_SCALE, PartnerStatus } from './PartnerStatus';
@@ -55,6 +56,7 @@ export function ChatHeader(): ReactElement {
           {!hasEnded && <PartnerStatus isVerified={isVerified} />}
         </View>
       </Touchable>
+      {!hasEnded && <CallButtons />}
       <ChatMenu />
     </View>
   );

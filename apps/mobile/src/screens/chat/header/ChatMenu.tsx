@@ -1,4 +1,5 @@
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import Search from 'lucide-react-native/icons/search';
 import Settings from 'lucide-react-native/icons/settings';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Timer from 'lucide-react-native/icons/timer';
@@ -20,7 +21,7 @@ export function ChatMenu(): ReactElement {
   const [openSheet, setOpenSheet] = useState<'menu' | 'timer' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
 
-  function openScreen(route: 'SafetyCode' | 'Settings'): void {
+  function openScreen(route: 'Search' | 'SafetyCode' | 'Settings'): void {
     closeSheet();
     navigation.navigate(route);
   }
@@ -33,6 +34,7 @@ export function ChatMenu(): ReactElement {
         onPress={() => setOpenSheet('menu')}
       />
       <Sheet isOpen={openSheet === 'menu'} label={t('chat.menu.open')} onClose={closeSheet}>
+        <Row icon={Search} title={t('chat.menu.search')} onPress={() => openScreen('Search')} />
         {!hasEnded && (
           <>
             <Row

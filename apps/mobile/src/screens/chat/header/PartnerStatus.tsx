@@ -51,6 +51,7 @@ export function PartnerStatus({ isVerified }: { isVerified: boolean }): ReactEle
   const timeZone = useStore(conversation.store, (record) => record.partnerProfile?.timeZone);
   const time = formatPartnerTime(formatTime, useNow(CLOCK_INTERVAL_MS), timeZone);
   const duration = formatDuration(timerSec * SECOND_MS);
+  const onlinePrefix = timerSec > 0 || time !== null || !isVerified ? '·  ' : '';
   const fontScale = Math.min(useWindowDimensions().fontScale, HEADER_MAX_FONT_SCALE);
 
   return (
@@ -73,7 +74,7 @@ export function PartnerStatus({ isVerified }: { isVerified: boolean }): ReactEle
             <StatusItem icon={Globe} text={time} label={t('chat.localTime', { time, name })} />
           )}
           {!isVerified && <StatusItem text={t('chat.notVerified')} />}
-          {isOnline && <StatusItem text={t('chat.online')} />}
+          {isOnline && <StatusItem text={`${onlinePrefix}${t('chat.online')}`} />}
         </>
       )}
     </View>

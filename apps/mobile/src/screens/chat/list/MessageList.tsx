@@ -121,6 +121,7 @@ export function MessageList({ ref, onReply, onOpenOptions }: MessageListProps): 
       </ScrollView>
     );
   }
+  const initialIndex = findAnchorIndex(items, anchor);
   return (
     <View style={styles.container}>
       <FlashList
@@ -131,10 +132,8 @@ export function MessageList({ ref, onReply, onOpenOptions }: MessageListProps): 
         renderItem={renderItem}
         keyExtractor={getItemKey}
         getItemType={getItemType}
-        initialScrollIndex={findAnchorIndex(items, anchor)}
-        initialScrollIndexParams={
-          findAnchorIndex(items, anchor) === undefined ? null : ANCHOR_PARAMS
-        }
+        initialScrollIndex={initialIndex}
+        initialScrollIndexParams={initialIndex === undefined ? null : ANCHOR_PARAMS}
         maintainVisibleContentPosition={{
           startRenderingFromBottom: true,
           autoscrollToBottomThreshold: hasNewer ? undefined : END_THRESHOLD,
@@ -147,7 +146,7 @@ export function MessageList({ ref, onReply, onOpenOptions }: MessageListProps): 
         onScroll={({ nativeEvent }) => setIsAtEnd(isNearEnd(nativeEvent))}
         viewabilityConfig={VIEWABILITY_CONFIG}
         onViewableItemsChanged={handleViewableItemsChanged}
-        keyboardDismissMode="on-drag"
+        keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
       />
       {!isAtLatest && <JumpToLatestButton unreadCount={unreadCount} onPress={showLatest} />}

@@ -7,6 +7,7 @@ import type { Message, SystemEvent } from '../../../database/message';
 import { useFormatters, usePartner } from '../../../hooks';
 import { useAppNavigation } from '../../../navigation/routes';
 import { SECOND_MS } from '../../../utils/time';
+import { CallLine } from '../../call/CallLine';
 import { useHasEnded } from '../use-has-ended';
 import { SystemLine } from './SystemLine';
 
@@ -44,13 +45,13 @@ interface SystemMessageProps {
   event: SystemEvent;
 }
 
-export function SystemMessage({ message, event }: SystemMessageProps): ReactElement | null {
+export function SystemMessage({ message, event }: SystemMessageProps): ReactElement {
   switch (event.type) {
     case 'timerChanged':
       return <TimerLine fromMe={message.fromMe} timerSec={event.timerSec} />;
     case 'keyChanged':
       return <KeyChangeLine />;
     case 'call':
-      return null;
+      return <CallLine message={message} event={event} />;
   }
 }

@@ -108,10 +108,15 @@ export function EmojiPicker({ onSelect }: { onSelect: (emoji: string) => void })
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  heading: { height: sizes.touchTarget, flexDirection: 'row', alignItems: 'center' },
+  heading: {
+    height: sizes.touchTarget,
+    paddingHorizontal: spacing.sm,
+    flexDirection: 'row',
+    alignItems: 'center',
+  },
   title: { flex: 1, paddingHorizontal: spacing.sm },
   skinTone: { height: sizes.touchTarget, backgroundColor: colors.pressed },
-  grid: { height: ROW_COUNT * CELL_SIZE },
+  grid: { height: ROW_COUNT * CELL_SIZE, paddingStart: spacing.sm },
   cell: {
     width: CELL_SIZE,
     height: CELL_SIZE,

@@ -1,13 +1,13 @@
-import { lazy, Suspense, useImperativeHandle, useState, type ReactElement, type Ref } from 'react';
+import { lazy, Suspense, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ConfirmSheet, Sheet, Spinner } from '../../../components';
 import type { Message } from '../../../database/message';
 import { useChat } from '../../../hooks';
 import { hasContent } from '../../../messaging/message-rules';
+import { spacing } from '../../../theme';
 import { useHasEnded } from '../use-has-ended';
 import { useMessageCommands } from '../use-message-commands';
-import { useTrackedMessage } from '../use-tracked-message';
 import { LiftedMessage } from './LiftedMessage';
 import { MessageOptions } from './MessageOptions';
 import { QuickReactions } from './QuickReactions';
@@ -17,35 +17,30 @@ const EMOJI_PICKER_HEIGHT = 340;
 // The emoji table is 400 kB, and most sessions never open the picker.
 const EmojiPicker = lazy(async () => ({ default: (await import('./EmojiPicker')).EmojiPicker }));
 
-export interface MessageSheetsHandle {
-  openOptions: (message: Message) => void;
-}
+export type MessageSheetName = 'options' | 'emoji' | 'delete';
 
 interface MessageSheetsProps {
-  ref: Ref<MessageSheetsHandle>;
+  message: Message;
+  openSheet: MessageSheetName | null;
+  onChangeSheet: (sheet: MessageSheetName | null) => void;
   onReply: (message: Message) => void;
   onEdit: (message: Message) => void;
 }
 
 /** The sheet that a long press opens, and the sheets that it leads to. */
-export function MessageSheets({ ref, onReply, onEdit }: MessageSheetsProps): ReactElement | null {
+export function MessageSheets({
+  message,
+  openSheet,
+  onChangeSheet,
+  onReply,
+  onEdit,
+}: MessageSheetsProps): ReactElement {
   const { t } = useTranslation();
   const { messages } = useChat();
   const { toggleReaction } = useMessageCommands();
   const hasEnded = useHasEnded();
-  const [message, setMessage] = useTrackedMessage();
-  const [openSheet, setOpenSheet] = useState<'options' | 'emoji' | 'delete' | null>(null);
-
-  useImperativeHandle(ref, () => ({
-    openOptions(selectedMessage): void {
-      setMessage(selectedMessage);
-      setOpenSheet('options');
-    },
-  }));
-
-  if (!message) return null;
   const canRespond = hasContent(message) && !hasEnded;
-  const closeSheet = (): void => setOpenSheet(null);
+  const closeSheet = (): void => onChangeSheet(null);
   const selectReaction = (emoji: string): void => {
     closeSheet();
     toggleReaction(message, emoji);
@@ -63,7 +58,7 @@ export function MessageSheets({ ref, onReply, onEdit }: MessageSheetsProps): Rea
               <QuickReactions
                 selectedEmoji={message.ownReaction}
                 onSelect={selectReaction}
-                onOpenPicker={() => setOpenSheet('emoji')}
+                onOpenPicker={() => onChangeSheet('emoji')}
               />
             )}
           </LiftedMessage>
@@ -74,7 +69,7 @@ export function MessageSheets({ ref, onReply, onEdit }: MessageSheetsProps): Rea
           canRespond={canRespond}
           onReply={onReply}
           onEdit={onEdit}
-          onDelete={() => setOpenSheet('delete')}
+          onDelete={() => onChangeSheet('delete')}
           onClose={closeSheet}
         />
       </Sheet>
@@ -99,5 +94,5 @@ export function MessageSheets({ ref, onReply, onEdit }: MessageSheetsProps): Rea
 }
 
 const styles = StyleSheet.create({
-  picker: { height: EMOJI_PICKER_HEIGHT, justifyContent: 'center' },
+  picker: { height: EMOJI_PICKER_HEIGHT, justifyContent: 'center', marginHorizontal: -spacing.sm },
 });
