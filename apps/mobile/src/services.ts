@@ -22,6 +22,7 @@ import { startPushSync } from './notifications/push-sync';
 import { PairingService } from './pairing/pairing-service';
 import type { Platform } from './platform';
 import { PreferencesService } from './preferences/preferences-service';
+import { SearchService } from './search/search-service';
 import { SubscriptionService } from './subscription/subscription-service';
 import { createScope, type ReadonlyStore, stopAll, type Stoppable } from './utils/store';
 
@@ -55,6 +56,7 @@ export interface ChatServices extends Stoppable {
   messages: MessageService;
   timeline: Timeline;
   readTracker: ReadTracker;
+  search: SearchService;
   typing: TypingService;
   verification: VerificationService;
   calls: CallService;
@@ -74,10 +76,11 @@ function startChat(app: AppScope, session: SessionScope, conversation: Conversat
   const timeline = new Timeline(conversation, platform.clock);
   const readTracker = new ReadTracker(conversation, timeline, app.appLock.store, platform);
   const typing = new TypingService(conversation, socket, platform.clock, receiver);
+  const search = new SearchService(conversation, platform.clock);
   const verification = new VerificationService(conversation);
   const calls = new CallService({ platform, conversation, socket, http, receiver, subscription });
 
-  const running = { calls, delivery, timeline, readTracker, typing };
+  const running = { calls, delivery, timeline, readTracker, search, typing };
   const backgroundTasks = [
     startProfileSharing(conversation, profile.store, platform),
     startKeyRenewal(conversation, platform.clock),

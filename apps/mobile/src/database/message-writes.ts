@@ -1,6 +1,7 @@
 import type { Insertable, Updateable } from 'kysely';
 import type { AttachmentDescriptor, TransferState } from './attachment';
 import type { Database, MessageTable } from './schema';
+import { clearSearchIndex } from './search-queries';
 
 export type NewMessageRow = Insertable<MessageTable>;
 
@@ -68,6 +69,7 @@ export async function deleteMessage(database: Database, id: string): Promise<voi
 export async function deleteConversationData(database: Database): Promise<void> {
   await database.deleteFrom('fields').where('record', '!=', 'device').execute();
   await database.deleteFrom('outbox').execute();
+  await clearSearchIndex(database);
   await database.deleteFrom('messages').execute();
   await database.deleteFrom('deletedMessages').execute();
   await database.deleteFrom('ownUpdates').execute();

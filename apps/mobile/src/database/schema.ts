@@ -1,6 +1,7 @@
 import type { Generated, Kysely } from 'kysely';
 import type { AttachmentTable } from './attachment';
 import type { MessageState, MessageType } from './message';
+import type { SearchSchema } from './search-schema';
 
 export type SqlBoolean = 0 | 1;
 
@@ -41,7 +42,7 @@ export interface OutboxTable {
 }
 
 /** One database holds one account's device state and at most one conversation. */
-export interface Schema {
+export interface Schema extends SearchSchema {
   fields: { record: string; name: string; value: string };
   messages: MessageTable;
   attachments: AttachmentTable;
