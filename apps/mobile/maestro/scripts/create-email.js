@@ -1,0 +1,2 @@
+/* global output */
+output.email = `maestro-${Date.now()}@example.com`;
