@@ -20,7 +20,7 @@ const VARIANT_COLORS = {
 function getDisabledColors({ fill, outline }: ButtonColors): ButtonColors {
   return fill === 'transparent'
     ? { fill, outline, content: 'textSecondary' }
-    : { fill: 'pressed', outline: 'transparent', content: 'textSecondary' };
+    : { fill: 'surface', outline: 'pressed', content: 'textSecondary' };
 }
 
 export interface ButtonProps extends Omit<TouchableProps, 'children' | 'feedback' | 'onPress'> {

@@ -3,6 +3,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { createThemedStyles, iconSizes, sizes, spacing } from '../theme';
+import { ErrorText } from './ErrorText';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -13,6 +14,7 @@ export interface RowProps extends Pick<
 > {
   title: string;
   description?: string;
+  errorText?: string | null;
   /** The current setting, shown at the end. */
   value?: string;
   icon?: LucideIcon;
@@ -28,6 +30,7 @@ export interface RowProps extends Pick<
 export function Row({
   title,
   description,
+  errorText,
   value,
   icon,
   trailing,
@@ -60,6 +63,7 @@ export function Row({
             {description}
           </Text>
         )}
+        <ErrorText text={errorText} />
       </View>
       {trailing}
       {hasChevron && (

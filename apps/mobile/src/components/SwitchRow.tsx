@@ -25,7 +25,10 @@ function SwitchIndicator({ isOn }: { isOn: boolean }): ReactElement {
   );
 }
 
-interface SwitchRowProps extends Pick<RowProps, 'title' | 'description' | 'icon' | 'disabled'> {
+interface SwitchRowProps extends Pick<
+  RowProps,
+  'title' | 'description' | 'icon' | 'disabled' | 'hasBorder' | 'errorText'
+> {
   isOn: boolean;
   onChange: (isOn: boolean) => void;
 }

@@ -48,6 +48,7 @@ test('signing out keeps the history for the next sign-in', async ({ couple: { al
 test('signing out with erase deletes the history', async ({ couple: { alice, bob } }) => {
   await sendAndReceive(bob, alice, 'Erase me');
   await openSettings(alice, 'settings.signOut.action');
+  await getRow(alice, 'settings.signOut.eraseOption', 'switch').click();
   await alice.getButton('settings.signOut.erase').click();
   await expect(alice.getButton('onboarding.welcome.continue')).toBeVisible();
 

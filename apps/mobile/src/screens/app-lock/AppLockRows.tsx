@@ -11,11 +11,13 @@ export function AppLockRows(): ReactElement {
   const { appLock } = useServices();
   const { isEnabled, delayMs } = useStore(appLock.store);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const [errorText, setErrorText] = useState<string | null>(null);
 
   async function setLockEnabled(isOn: boolean): Promise<void> {
+    setErrorText(null);
     const result = await appLock.setEnabled(isOn, t('lock.prompt'));
-    if (result === 'unavailable') showErrorToast(t('lock.unavailable'));
-    if (result === 'failed') showErrorToast(t('lock.failed'));
+    if (result === 'unavailable') setErrorText(t('lock.unavailable'));
+    if (result === 'failed') setErrorText(t('lock.failed'));
   }
 
   function formatDelay(valueMs: number): string {
@@ -34,6 +36,7 @@ export function AppLockRows(): ReactElement {
       <SwitchRow
         title={t('lock.setting')}
         description={t('lock.settingHint')}
+        errorText={errorText}
         isOn={isEnabled}
         onChange={lockChange.run}
       />

@@ -1,52 +1,48 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, ErrorText, Row, Sheet } from '../../components';
-import { useAsyncAction, useServices } from '../../hooks';
+import { StyleSheet, View } from 'react-native';
+import { ConfirmSheet, Row, SwitchRow } from '../../components';
+import { useServices } from '../../hooks';
+import { spacing } from '../../theme';
 
+/** Erasing is a switch, not a second button, so that one stray tap cannot delete the history. */
 export function SignOutRow(): ReactElement {
   const { t } = useTranslation();
   const { account } = useServices();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const [isErasing, setIsErasing] = useState(false);
-  const signOut = useAsyncAction('Signing out', (eraseData: boolean) => {
-    setIsErasing(eraseData);
-    return account.signOut({ eraseData });
-  });
+  const [eraseData, setEraseData] = useState(false);
 
-  function closeSheet(): void {
-    signOut.clearError();
-    setIsSheetOpen(false);
+  function openSheet(): void {
+    setEraseData(false);
+    setIsSheetOpen(true);
   }
 
   return (
     <>
-      <Row title={t('settings.signOut.action')} onPress={() => setIsSheetOpen(true)} />
-      <Sheet
+      <Row title={t('settings.signOut.action')} onPress={openSheet} />
+      <ConfirmSheet
         isOpen={isSheetOpen}
-        onClose={closeSheet}
+        onClose={() => setIsSheetOpen(false)}
         title={t('settings.signOut.title')}
         description={t('settings.signOut.body')}
-        hasMargins
+        confirmLabel={eraseData ? t('settings.signOut.erase') : t('settings.signOut.keep')}
+        isDestructive={eraseData}
+        onConfirm={() => account.signOut({ eraseData })}
       >
-        <ErrorText text={signOut.errorText} />
-        <Button
-          label={t('settings.signOut.keep')}
-          isLoading={signOut.isPending && !isErasing}
-          onPress={() => signOut.run(false)}
-        />
-        <Button
-          variant="destructiveText"
-          label={t('settings.signOut.erase')}
-          isLoading={signOut.isPending && isErasing}
-          onPress={() => signOut.run(true)}
-        />
-        <Button
-          variant="secondary"
-          label={t('common.cancel')}
-          disabled={signOut.isPending}
-          onPress={closeSheet}
-        />
-      </Sheet>
+        <View style={styles.option}>
+          <SwitchRow
+            title={t('settings.signOut.eraseOption')}
+            description={t('settings.signOut.eraseHint')}
+            hasBorder={false}
+            isOn={eraseData}
+            onChange={setEraseData}
+          />
+        </View>
+      </ConfirmSheet>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  option: { marginHorizontal: -spacing.lg, marginTop: -spacing.md },
+});
