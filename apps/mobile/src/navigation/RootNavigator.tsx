@@ -14,6 +14,7 @@ import { PairedScreen } from '../screens/pairing/PairedScreen';
 import { PairingScreen } from '../screens/pairing/PairingScreen';
 import { SafetyCodeScreen } from '../screens/safety-code/SafetyCodeScreen';
 import { SafetyScannerScreen } from '../screens/safety-code/SafetyScannerScreen';
+import { SearchScreen } from '../screens/search/SearchScreen';
 import { HowItWorksScreen } from '../screens/settings/HowItWorksScreen';
 import { LanguageScreen } from '../screens/settings/LanguageScreen';
 import { PrivacyScreen } from '../screens/settings/PrivacyScreen';
@@ -88,6 +89,7 @@ const ROUTES_BY_STAGE: Record<AppStage, ReactElement> = {
         options={{ animation: 'slide_from_bottom' }}
         {...BRAND}
       />
+      <Stack.Screen name="Search" component={SearchScreen} />
       <Stack.Screen name="SafetyCode" component={SafetyCodeScreen} {...BRAND} />
       <Stack.Screen name="SafetyScanner" component={SafetyScannerScreen} {...BRAND} />
     </>
