@@ -19,8 +19,17 @@ export const attachmentDescriptorSchema = z.object({
 
 export type AttachmentDescriptor = z.infer<typeof attachmentDescriptorSchema>;
 
-/** `uploading` holds its message in the outbox; `complete` means that the file is on this phone. */
-export type TransferState = 'uploading' | 'notDownloaded' | 'downloadFailed' | 'complete';
+export type TransferState =
+  /** Holds its message in the outbox. */
+  | 'uploading'
+  /** Downloads by itself when the network allows it. */
+  | 'notDownloaded'
+  | 'downloadCancelled'
+  | 'downloadFailed'
+  /** The server no longer has the blob. */
+  | 'unavailable'
+  /** The file is on this phone, and nothing is left to transfer. */
+  | 'complete';
 
 export interface Attachment extends AttachmentDescriptor {
   transferState: TransferState;
@@ -31,4 +40,8 @@ export interface AttachmentTable {
   /** An AttachmentDescriptor as JSON. */
   descriptor: string;
   transferState: TransferState;
+}
+
+export function hasLocalFile({ transferState }: Attachment): boolean {
+  return transferState === 'uploading' || transferState === 'complete';
 }
