@@ -1,0 +1,102 @@
+import FileText from 'lucide-react-native/icons/file-text';
+import type { ReactElement, ReactNode } from 'react';
+import { type StyleProp, View, type ViewStyle } from 'react-native';
+import { getExtension, sanitizeFileName } from '../../attachments/file-names';
+import { Icon, Spinner, Text, Touchable } from '../../components';
+import type { AttachmentMessage } from '../../database/attachment-queries';
+import { createThemedStyles, iconSizes, radii, sizes, spacing } from '../../theme';
+import type { ContentColors } from './content-props';
+import { ProgressRing } from './ProgressRing';
+import { useShareAction } from './use-export-actions';
+import { useTransfer } from './use-transfer';
+
+interface FileContentProps {
+  message: AttachmentMessage;
+  colors: ContentColors;
+  footer: ReactNode;
+  style?: StyleProp<ViewStyle>;
+  tileStyle?: StyleProp<ViewStyle>;
+  onLongPress?: () => void;
+}
+
+/** A file in a bubble or in the album. A tap transfers it or opens the share sheet. */
+export function FileContent({
+  message,
+  colors,
+  footer,
+  style,
+  tileStyle,
+  onLongPress,
+}: FileContentProps): ReactElement {
+  const styles = useStyles();
+  const { action, percent, sizeText, problemText } = useTransfer(message);
+  const share = useShareAction(message);
+  const name = sanitizeFileName(message.attachment.name);
+  const format = getExtension(name).slice(1).toUpperCase();
+  const details = [format, sizeText].filter(Boolean).join(' · ');
+
+  return (
+    <Touchable
+      aria-label={[name, details, problemText, action?.label].filter(Boolean).join(', ')}
+      feedback="highlight"
+      onPress={action?.run ?? (problemText === null ? () => share.run() : undefined)}
+      onLongPress={onLongPress}
+      style={[styles.content, style]}
+    >
+      <View style={styles.row}>
+        <View style={[styles.tile, tileStyle]}>
+          {share.isPending ? (
+            <Spinner />
+          ) : (
+            <Icon icon={action?.icon ?? FileText} size={iconSizes.md} color="textAccent" />
+          )}
+          {percent !== null && (
+            <ProgressRing
+              percent={percent}
+              size={sizes.touchTarget - spacing.sm}
+              color="textAccent"
+            />
+          )}
+        </View>
+        <View style={styles.texts}>
+          <Text color={colors.primary} weight={500} numberOfLines={2}>
+            {name}
+          </Text>
+          <View style={styles.detailLine}>
+            <Text variant="caption" color={colors.secondary} isTabular style={styles.details}>
+              {details}
+            </Text>
+            {footer}
+          </View>
+        </View>
+      </View>
+      {problemText !== null && (
+        <Text variant="caption" color={colors.error}>
+          {problemText}
+        </Text>
+      )}
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  content: { gap: spacing.sm, padding: spacing.sm, paddingEnd: spacing.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  tile: {
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.control,
+    backgroundColor: colors.background,
+  },
+  texts: { flexGrow: 1, flexShrink: 1 },
+  detailLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: spacing.md,
+  },
+  details: { flexGrow: 1, flexShrink: 1 },
+}));

@@ -1,0 +1,78 @@
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TextInput, View } from 'react-native';
+import { ErrorText, IconButton, Spinner, useTextStyle } from '../../components';
+import { countExcessCharacters } from '../../messaging/message-rules';
+import { createThemedStyles, radii, sizes, spacing, useTheme } from '../../theme';
+
+interface CaptionBarProps {
+  caption: string;
+  errorText: string | null;
+  isSending: boolean;
+  onChange: (caption: string) => void;
+  onSend: () => void;
+}
+
+export function CaptionBar({
+  caption,
+  errorText,
+  isSending,
+  onChange,
+  onSend,
+}: CaptionBarProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const { fontFamily, fontSize } = useTextStyle('body', caption);
+  const isTooLong = countExcessCharacters(caption) > 0;
+
+  return (
+    <View style={styles.bar}>
+      <ErrorText text={isTooLong ? t('media.captionTooLong') : errorText} />
+      <View style={styles.row}>
+        <TextInput
+          aria-label={t('media.caption')}
+          placeholder={t('media.caption')}
+          placeholderTextColor={colors.textSecondary}
+          selectionColor={colors.accent}
+          keyboardAppearance="dark"
+          enterKeyHint="done"
+          maxFontSizeMultiplier={2}
+          readOnly={isSending}
+          value={caption}
+          onChangeText={onChange}
+          style={[styles.input, { fontFamily, fontSize }]}
+        />
+        {isSending ? (
+          <View style={styles.spinner}>
+            <Spinner />
+          </View>
+        ) : (
+          <IconButton
+            isFilled
+            icon={ArrowUp}
+            label={t('media.send')}
+            disabled={isTooLong}
+            onPress={() => onSend()}
+          />
+        )}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  bar: { gap: spacing.sm, padding: spacing.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.control,
+    backgroundColor: colors.surface,
+    color: colors.textPrimary,
+  },
+  spinner: { width: sizes.touchTarget },
+}));
