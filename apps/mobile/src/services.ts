@@ -4,6 +4,11 @@ import { startLocaleSync } from './account/locale-sync';
 import { ProfileService } from './account/profile-service';
 import { SocketClient } from './api/socket-client';
 import { AppLockService } from './app-lock/app-lock-service';
+import {
+  type AttachmentServices,
+  startAttachmentServices,
+} from './attachments/attachment-services';
+import { AttachmentStorage } from './attachments/attachment-storage';
 import { CallService } from './calls/call-service';
 import { LocalizationService } from './i18n/localization-service';
 import type { Conversation } from './messaging/conversation';
@@ -24,6 +29,7 @@ import type { Platform } from './platform';
 import { PreferencesService } from './preferences/preferences-service';
 import { SearchService } from './search/search-service';
 import { SubscriptionService } from './subscription/subscription-service';
+import { logRejection } from './utils/errors';
 import { createScope, type ReadonlyStore, stopAll, type Stoppable } from './utils/store';
 
 /** Live as long as the process. */
@@ -45,6 +51,7 @@ export interface SessionServices extends Stoppable {
   profile: ProfileService;
   deviceKey: DeviceKeyService;
   pairing: PairingService;
+  attachmentStorage: AttachmentStorage;
   subscription: SubscriptionService;
   chat: ReadonlyStore<ChatServices | null>;
 }
@@ -54,6 +61,7 @@ export interface ChatServices extends Stoppable {
   conversation: Conversation;
   delivery: DeliveryService;
   messages: MessageService;
+  attachments: AttachmentServices;
   timeline: Timeline;
   readTracker: ReadTracker;
   search: SearchService;
@@ -79,8 +87,21 @@ function startChat(app: AppScope, session: SessionScope, conversation: Conversat
   const search = new SearchService(conversation, platform.clock);
   const verification = new VerificationService(conversation);
   const calls = new CallService({ platform, conversation, socket, http, receiver, subscription });
+  const attachments = startAttachmentServices({
+    platform,
+    account: session.account,
+    storage: session.attachmentStorage,
+    socket,
+    conversation,
+    messages,
+    callStore: calls.store,
+  });
 
+<<<<<<< Updated upstream
   const running = { calls, delivery, timeline, readTracker, search, typing };
+=======
+  const running = { attachments, calls, delivery, timeline, readTracker, typing };
+>>>>>>> Stashed changes
   const backgroundTasks = [
     startProfileSharing(conversation, profile.store, platform),
     startKeyRenewal(conversation, platform.clock),
@@ -102,8 +123,9 @@ function startSession(app: AppScope, account: SignedInAccount): SessionServices 
   const subscription = new SubscriptionService(account, socket, platform);
   const pushRegistration = startPushRegistration(account.http, socket, platform);
   const localeSync = startLocaleSync(account.http, app.localization.store, clock);
+  const attachmentStorage = new AttachmentStorage(platform, account);
 
-  const session = { account, socket, profile, deviceKey, pairing, subscription };
+  const session = { account, attachmentStorage, socket, profile, deviceKey, pairing, subscription };
   const chat = createScope(
     pairing.store,
     (state) => state.conversation,
@@ -112,7 +134,16 @@ function startSession(app: AppScope, account: SignedInAccount): SessionServices 
   return {
     ...session,
     chat,
-    stop: () => stopAll([chat, pairing, subscription, pushRegistration, localeSync, socket]),
+    stop: () =>
+      stopAll([
+        chat,
+        attachmentStorage,
+        pairing,
+        subscription,
+        pushRegistration,
+        localeSync,
+        socket,
+      ]),
   };
 }
 
@@ -123,6 +154,9 @@ export function createServices(platform: Platform): Services {
   const appLock = new AppLockService(platform);
   const account = new AccountService(platform);
   const pushCleanup = startPushCleanup(account.store, platform.push);
+
+  // A killed process leaves its decrypted copies behind.
+  logRejection('deleteTemporaryFiles', platform.files.deleteTemporaryFiles());
 
   const app = { platform, preferences, localization, appLock, account };
   const session = createScope(

@@ -3,6 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import { type ApiError, isSessionError } from '../api/api-error';
 import { type Credentials, HttpClient } from '../api/http-client';
 import type { Locale } from '../api/types';
+import { deleteAccountAttachments } from '../attachments/attachment-storage';
 import { closeDatabase } from '../database/connection';
 import type { Database } from '../database/schema';
 import type { Platform } from '../platform';
@@ -169,7 +170,10 @@ export class AccountService {
 
   private async endSession(accountIdToErase: string | undefined): Promise<void> {
     await this.closeAccount({ status: 'signedOut' });
-    if (accountIdToErase) await this.storage.eraseAccount(accountIdToErase);
+    if (accountIdToErase) {
+      await this.storage.eraseAccount(accountIdToErase);
+      await deleteAccountAttachments(this.platform.files, accountIdToErase);
+    }
     await this.storage.removeSession();
   }
 

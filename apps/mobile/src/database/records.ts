@@ -4,7 +4,7 @@ import type { Database } from './schema';
  * A record is a small object that exists once per database. Each field is a row of JSON, so a
  * write touches only the fields that changed. Every record but `device` ends with the conversation.
  */
-export type RecordName = 'device' | 'conversation' | 'calls';
+export type RecordName = 'device' | 'conversation' | 'voiceDraft' | 'calls';
 
 export async function loadRecord<Fields>(
   database: Database,

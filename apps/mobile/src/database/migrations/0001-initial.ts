@@ -31,6 +31,10 @@ export const initialStatements = [
   'create index messagesByState on messages (state, fromMe, sortKey)',
   'create index messagesByEnvelopeId on messages (envelopeId) where envelopeId is not null',
   'create index messagesByExpireAt on messages (expireAt) where expireAt is not null',
+  `create index mediaBySortKey on messages (sortKey, id, sentAt)
+    where type in ('image', 'video') and isUnsending = 0`,
+  `create index filesBySortKey on messages (sortKey, id, sentAt)
+    where type = 'file' and isUnsending = 0`,
 
   `create table attachments (
     messageId text primary key references messages (id) on delete cascade,
