@@ -1,9 +1,13 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement, ReactNode } from 'react';
+import { AlbumScreen } from '../screens/album/AlbumScreen';
+import { CameraScreen } from '../screens/camera/CameraScreen';
 import { ChatScreen } from '../screens/chat/ChatScreen';
 import { LaunchScreen } from '../screens/launch/LaunchScreen';
 import { SessionReplacedScreen } from '../screens/launch/SessionReplacedScreen';
 import { StorageErrorScreen } from '../screens/launch/StorageErrorScreen';
+import { MediaPreviewScreen } from '../screens/media-preview/MediaPreviewScreen';
+import { MediaViewerScreen } from '../screens/media-viewer/MediaViewerScreen';
 import { ChatNotifications } from '../screens/notifications/ChatNotifications';
 import { EmailScreen } from '../screens/onboarding/EmailScreen';
 import { KeySetupScreen } from '../screens/onboarding/KeySetupScreen';
@@ -40,7 +44,16 @@ function renderWithNotifications({ children }: { children: ReactNode }): ReactEl
   );
 }
 
+function renderInDarkTheme({ children }: { children: ReactNode }): ReactElement {
+  return <ThemeProvider name="dark">{children}</ThemeProvider>;
+}
+
 const BRAND = { layout: renderInBrandTheme };
+/** These screens have horizontal gestures of their own, so a swipe does not go back. */
+const MEDIA = {
+  layout: renderInDarkTheme,
+  options: { animation: 'fade', gestureEnabled: false },
+} as const;
 /** The first screen of a stage replaces the previous stage, so it fades in instead of sliding. */
 const FADE = { options: { animation: 'fade' } } as const;
 
@@ -89,7 +102,14 @@ const ROUTES_BY_STAGE: Record<AppStage, ReactElement> = {
         options={{ animation: 'slide_from_bottom' }}
         {...BRAND}
       />
+<<<<<<< Updated upstream
       <Stack.Screen name="Search" component={SearchScreen} />
+=======
+      <Stack.Screen name="Album" component={AlbumScreen} />
+      <Stack.Screen name="Camera" component={CameraScreen} {...MEDIA} />
+      <Stack.Screen name="MediaPreview" component={MediaPreviewScreen} {...MEDIA} />
+      <Stack.Screen name="MediaViewer" component={MediaViewerScreen} {...MEDIA} />
+>>>>>>> Stashed changes
       <Stack.Screen name="SafetyCode" component={SafetyCodeScreen} {...BRAND} />
       <Stack.Screen name="SafetyScanner" component={SafetyScannerScreen} {...BRAND} />
     </>

@@ -4,6 +4,7 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 import type { CallKind } from '../platform/call-ui';
+import type { MediaFile } from '../platform/media';
 
 /** Every route and its parameters. */
 export type RootStackParams = {
@@ -22,6 +23,10 @@ export type RootStackParams = {
   Search: undefined;
   /** `callKind` is the call to start after a purchase. */
   Paywall: { callKind?: CallKind } | undefined;
+  Album: undefined;
+  Camera: { replyToId?: string };
+  MediaPreview: { items: MediaFile[]; replyToId?: string };
+  MediaViewer: { messageId: string };
   SafetyCode: undefined;
   SafetyScanner: undefined;
 
