@@ -97,11 +97,7 @@ function startChat(app: AppScope, session: SessionScope, conversation: Conversat
     callStore: calls.store,
   });
 
-<<<<<<< Updated upstream
-  const running = { calls, delivery, timeline, readTracker, search, typing };
-=======
-  const running = { attachments, calls, delivery, timeline, readTracker, typing };
->>>>>>> Stashed changes
+  const running = { attachments, calls, delivery, timeline, readTracker, search, typing };
   const backgroundTasks = [
     startProfileSharing(conversation, profile.store, platform),
     startKeyRenewal(conversation, platform.clock),
@@ -121,30 +117,21 @@ function startSession(app: AppScope, account: SignedInAccount): SessionServices 
   const deviceKey = new DeviceKeyService(account, socket, clock);
   const pairing = new PairingService({ account, socket, clock, deviceKeyStore: deviceKey.store });
   const subscription = new SubscriptionService(account, socket, platform);
-  const pushRegistration = startPushRegistration(account.http, socket, platform);
-  const localeSync = startLocaleSync(account.http, app.localization.store, clock);
   const attachmentStorage = new AttachmentStorage(platform, account);
 
-  const session = { account, attachmentStorage, socket, profile, deviceKey, pairing, subscription };
+  const running = { attachmentStorage, pairing, subscription, socket };
+  const backgroundTasks = [
+    startPushRegistration(account.http, socket, platform),
+    startLocaleSync(account.http, app.localization.store, clock),
+  ];
+  const session = { ...running, account, profile, deviceKey };
   const chat = createScope(
     pairing.store,
     (state) => state.conversation,
     (conversation) => startChat(app, session, conversation),
   );
-  return {
-    ...session,
-    chat,
-    stop: () =>
-      stopAll([
-        chat,
-        attachmentStorage,
-        pairing,
-        subscription,
-        pushRegistration,
-        localeSync,
-        socket,
-      ]),
-  };
+  const stop = (): void => stopAll([chat, ...Object.values(running), ...backgroundTasks]);
+  return { ...session, chat, stop };
 }
 
 /** Starts the app's services. They run outside React, because a ring can launch the app unseen. */
