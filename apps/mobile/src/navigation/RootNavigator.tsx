@@ -102,14 +102,11 @@ const ROUTES_BY_STAGE: Record<AppStage, ReactElement> = {
         options={{ animation: 'slide_from_bottom' }}
         {...BRAND}
       />
-<<<<<<< Updated upstream
       <Stack.Screen name="Search" component={SearchScreen} />
-=======
       <Stack.Screen name="Album" component={AlbumScreen} />
       <Stack.Screen name="Camera" component={CameraScreen} {...MEDIA} />
       <Stack.Screen name="MediaPreview" component={MediaPreviewScreen} {...MEDIA} />
       <Stack.Screen name="MediaViewer" component={MediaViewerScreen} {...MEDIA} />
->>>>>>> Stashed changes
       <Stack.Screen name="SafetyCode" component={SafetyCodeScreen} {...BRAND} />
       <Stack.Screen name="SafetyScanner" component={SafetyScannerScreen} {...BRAND} />
     </>
