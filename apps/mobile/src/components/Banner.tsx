@@ -1,8 +1,11 @@
 import type { LucideIcon } from 'lucide-react-native';
+import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { createThemedStyles, iconSizes, sizes, spacing } from '../theme';
 import { Icon } from './Icon';
+import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -11,31 +14,54 @@ const ICON_COLORS = { info: 'textAccent', warning: 'textError', status: 'backgro
 interface BannerProps {
   icon: LucideIcon;
   text: string;
+  /** A smaller second line. Its changes are not announced, so it can hold a counter. */
+  detail?: string;
   /** `status` is the slim inverted bar, as for "Waiting for network". */
   tone?: keyof typeof ICON_COLORS;
   action?: { label: string; onPress: () => void };
+  onClose?: () => void;
 }
 
 /** A full-width notice under a header. */
-export function Banner({ icon, text, tone = 'info', action }: BannerProps): ReactElement {
+export function Banner({
+  icon,
+  text,
+  detail,
+  tone = 'info',
+  action,
+  onClose,
+}: BannerProps): ReactElement {
+  const { t } = useTranslation();
   const styles = useStyles();
   const isStatus = tone === 'status';
   return (
-    <View role="status" aria-live="polite" style={[styles.banner, isStatus && styles.statusBanner]}>
+    <View
+      role="status"
+      aria-live={detail === undefined ? 'polite' : 'off'}
+      style={[styles.banner, isStatus && styles.statusBanner]}
+    >
       <Icon icon={icon} size={isStatus ? iconSizes.sm : iconSizes.md} color={ICON_COLORS[tone]} />
-      <Text
-        variant="secondary"
-        color={isStatus ? 'background' : 'textPrimary'}
-        style={isStatus ? styles.statusText : styles.text}
-      >
-        {text}
-      </Text>
+      <View style={isStatus ? styles.statusText : styles.text}>
+        <Text variant="secondary" color={isStatus ? 'background' : 'textPrimary'}>
+          {text}
+        </Text>
+        {detail !== undefined && (
+          <Text variant="caption" color="textSecondary" isTabular>
+            {detail}
+          </Text>
+        )}
+      </View>
       {action && (
         <Touchable onPress={() => action.onPress()} style={styles.action}>
           <Text variant="secondary" weight={600} color="textAccent" isCentered>
             {action.label}
           </Text>
         </Touchable>
+      )}
+      {onClose && (
+        <View style={styles.close}>
+          <IconButton icon={X} label={t('common.close')} onPress={() => onClose()} />
+        </View>
       )}
     </View>
   );
@@ -52,6 +78,7 @@ const useStyles = createThemedStyles((colors) => ({
   statusBanner: { justifyContent: 'center', gap: spacing.sm, backgroundColor: colors.textPrimary },
   text: { flex: 1, paddingVertical: spacing.md },
   statusText: { flexShrink: 1, paddingVertical: spacing.sm - spacing.xxs },
+  close: { marginStart: -spacing.sm, marginEnd: -spacing.md },
   action: {
     minWidth: sizes.touchTarget,
     maxWidth: '40%',
