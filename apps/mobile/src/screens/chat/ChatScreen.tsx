@@ -13,7 +13,8 @@ import { ChatHeader } from './header/ChatHeader';
 import { MessageList, type MessageListHandle } from './list/MessageList';
 import { PartnerLeftFooter } from './PartnerLeftFooter';
 import { MessageSheets, type MessageSheetName } from './sheet/MessageSheets';
-import { useNewMessageAnnouncements, useRefusedUnsendNotice } from './use-chat-notices';
+import { UnsendRefusedSheet } from './UnsendRefusedSheet';
+import { useNewMessageAnnouncements } from './use-new-message-announcements';
 import { useHasEnded } from './use-has-ended';
 import { useTrackedMessage } from './use-tracked-message';
 
@@ -28,7 +29,6 @@ export function ChatScreen({ route, navigation }: ScreenProps<'Chat'>): ReactEle
   const requestedMessageId = route.params?.messageId;
 
   useNewMessageAnnouncements();
-  useRefusedUnsendNotice();
 
   useEffect(() => {
     if (!requestedMessageId) return;
@@ -94,6 +94,7 @@ export function ChatScreen({ route, navigation }: ScreenProps<'Chat'>): ReactEle
           onEdit={setEditTarget}
         />
       )}
+      <UnsendRefusedSheet />
     </Screen>
   );
 }

@@ -1,6 +1,5 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { showErrorToast } from '../../components';
 import { announceText, useChat, useFormatters, useServices, usePartner } from '../../hooks';
 import { useAppNavigation } from '../../navigation/routes';
 import { describeMessage } from './message-text';
@@ -27,15 +26,5 @@ export function useNewMessageAnnouncements(): void {
         );
       }),
     [t, timeline, appLock, navigation, formatters, partnerLabel],
-  );
-}
-
-export function useRefusedUnsendNotice(): void {
-  const { t } = useTranslation();
-  const { unsendRefused } = useChat().delivery.sender;
-  const { name } = usePartner();
-  useEffect(
-    () => unsendRefused.subscribe(() => showErrorToast(t('chat.unsendRefused', { name }))),
-    [t, unsendRefused, name],
   );
 }
