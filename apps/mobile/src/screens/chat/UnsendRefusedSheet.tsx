@@ -14,7 +14,13 @@ export function UnsendRefusedSheet(): ReactElement {
   useEffect(() => unsendRefused.subscribe(() => setIsOpen(true)), [unsendRefused]);
 
   return (
-    <Sheet isOpen={isOpen} hasMargins title={t('chat.unsendRefusedTitle')} description={t('chat.unsendRefused', { name })} onClose={closeSheet}>
+    <Sheet
+      isOpen={isOpen}
+      hasMargins
+      title={t('chat.unsendRefusedTitle')}
+      description={t('chat.unsendRefused', { name })}
+      onClose={closeSheet}
+    >
       <Button variant="secondary" label={t('common.close')} onPress={closeSheet} />
     </Sheet>
   );

@@ -11,6 +11,7 @@ import { createThemedStyles, iconSizes, radii, sizes, spacing } from '../../../t
 import { Emoji } from '../Emoji';
 import { getPreviewText } from '../message-text';
 import { getBubbleKind } from './bubble-layout';
+import { BubbleAttachment } from './BubbleAttachment';
 import { BubbleFooter } from './BubbleFooter';
 import { BubbleQuote } from './BubbleQuote';
 import { BubbleText } from './BubbleText';
@@ -88,6 +89,9 @@ export function Bubble({
         >
           {message.replyToId !== null && (
             <BubbleQuote message={message} onPress={onQuotePress} onLongPress={onLongPress} />
+          )}
+          {message.attachment && (
+            <BubbleAttachment message={message} maxWidth={maxWidth} onLongPress={onLongPress} />
           )}
           {body !== null && (
             <BubbleText

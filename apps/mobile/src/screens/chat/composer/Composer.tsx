@@ -9,6 +9,8 @@ import { ErrorText, IconButton, Text, useTextStyle } from '../../../components';
 import { useFormatters, useLayoutDirection, usePartner } from '../../../hooks';
 import { MAX_BODY_LENGTH } from '../../../messaging/message-rules';
 import { createThemedStyles, sizes, spacing, typeScale, useTheme } from '../../../theme';
+import { AttachmentButtons } from '../../attachments/AttachmentButtons';
+import { VoiceRecorder } from '../../voice/VoiceRecorder';
 import { getTextDirection } from '../bubble/bubble-layout';
 import { ComposerTarget } from './ComposerTarget';
 import { useComposer, type ComposerOptions } from './use-composer';
@@ -23,7 +25,7 @@ interface ComposerProps extends ComposerOptions {
 }
 
 export function Composer({ onCloseReply, ...options }: ComposerProps): ReactElement {
-  const { replyTarget, editTarget, onCloseEdit } = options;
+  const { replyTarget, editTarget, onCloseEdit, onSent } = options;
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors, isDark } = useTheme();
@@ -70,6 +72,7 @@ export function Composer({ onCloseReply, ...options }: ComposerProps): ReactElem
         </View>
       )}
       <View style={styles.row}>
+        {!editTarget && <AttachmentButtons replyToId={replyToId} onSent={onSent} />}
         <TextInput
           ref={inputRef}
           testID="composer-input"
@@ -89,13 +92,17 @@ export function Composer({ onCloseReply, ...options }: ComposerProps): ReactElem
             { writingDirection, maxHeight: height * MAX_INPUT_HEIGHT_RATIO },
           ]}
         />
-        <IconButton
-          isFilled
-          icon={editTarget ? Check : ArrowUp}
-          label={editTarget ? t('common.save') : t('chat.send')}
-          disabled={isBlank}
-          onPress={submitText}
-        />
+        {isBlank && !editTarget ? (
+          <VoiceRecorder replyToId={replyToId} onSent={onSent} />
+        ) : (
+          <IconButton
+            isFilled
+            icon={editTarget ? Check : ArrowUp}
+            label={editTarget ? t('common.save') : t('chat.send')}
+            disabled={isBlank}
+            onPress={submitText}
+          />
+        )}
       </View>
     </View>
   );
@@ -111,7 +118,12 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: spacing.lg,
   },
   errorText: { flex: 1 },
-  row: { flexDirection: 'row', alignItems: 'flex-end', padding: spacing.sm },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    padding: spacing.sm,
+    paddingStart: spacing.xs,
+  },
   input: {
     flex: 1,
     minHeight: sizes.touchTarget,

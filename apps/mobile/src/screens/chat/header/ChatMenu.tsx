@@ -1,4 +1,5 @@
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import Images from 'lucide-react-native/icons/images';
 import Search from 'lucide-react-native/icons/search';
 import Settings from 'lucide-react-native/icons/settings';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
@@ -21,7 +22,7 @@ export function ChatMenu(): ReactElement {
   const [openSheet, setOpenSheet] = useState<'menu' | 'timer' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
 
-  function openScreen(route: 'Search' | 'SafetyCode' | 'Settings'): void {
+  function openScreen(route: 'Search' | 'Album' | 'SafetyCode' | 'Settings'): void {
     closeSheet();
     navigation.navigate(route);
   }
@@ -35,6 +36,7 @@ export function ChatMenu(): ReactElement {
       />
       <Sheet isOpen={openSheet === 'menu'} label={t('chat.menu.open')} onClose={closeSheet}>
         <Row icon={Search} title={t('chat.menu.search')} onPress={() => openScreen('Search')} />
+        <Row icon={Images} title={t('chat.menu.album')} onPress={() => openScreen('Album')} />
         {!hasEnded && (
           <>
             <Row
