@@ -2,7 +2,7 @@
 
 import secrets
 from datetime import datetime, timedelta
-from typing import Literal, cast
+from typing import cast
 from uuid import UUID
 
 from django.utils import timezone
@@ -12,8 +12,6 @@ from core.redis import build_redis_key, get_redis
 from subscriptions.stores.base import StoreSubscription, build_invalid_purchase_error, get_status
 
 BILLING_PERIOD = timedelta(days=30)
-
-Ending = Literal["cancelled", "refunded"]
 
 
 class Purchase(BaseModel):
@@ -46,9 +44,9 @@ def create_purchase(account_id: UUID, *, is_trial: bool) -> str:
     return token
 
 
-def end_purchase(token: str, ending: Ending) -> None:
+def cancel_purchase(token: str) -> None:
     purchase = load_purchase(token)
-    purchase.ends_at = purchase.get_period_end() if ending == "cancelled" else timezone.now()
+    purchase.ends_at = purchase.get_period_end()
     save_purchase(token, purchase)
 
 

@@ -1,11 +1,9 @@
-from typing import get_args
-
 from rest_framework import serializers, status
 from rest_framework.request import Request
 from rest_framework.response import Response
 
 from core.serializers import CamelCaseSerializer
-from dev.subscriptions.store import DevStoreClient, Ending, create_purchase, end_purchase
+from dev.subscriptions.store import DevStoreClient, cancel_purchase, create_purchase
 from dev.views import DevView
 from subscriptions.models import EntitlementStatus
 
@@ -13,10 +11,6 @@ from subscriptions.models import EntitlementStatus
 class PurchaseRequestSerializer(CamelCaseSerializer):
     account_id = serializers.UUIDField()
     is_trial = serializers.BooleanField()
-
-
-class EndingRequestSerializer(CamelCaseSerializer):
-    ending = serializers.ChoiceField(get_args(Ending))
 
 
 class PurchaseListView(DevView):
@@ -30,6 +24,6 @@ class PurchaseView(DevView):
         subscription = DevStoreClient().fetch_subscription(token)
         return Response({"isActive": subscription.status != EntitlementStatus.EXPIRED})
 
-    def patch(self, request: Request, token: str) -> Response:
-        end_purchase(token, **EndingRequestSerializer.parse_data(request.data))
+    def delete(self, request: Request, token: str) -> Response:
+        cancel_purchase(token)
         return Response(status=status.HTTP_204_NO_CONTENT)

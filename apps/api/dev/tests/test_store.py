@@ -17,7 +17,7 @@ def test_trial_renews_into_a_paid_subscription(alice, clock):
 
 def test_cancelled_subscription_ends_with_its_period(alice, clock):
     token = create_entitlement(alice.account).original_transaction_id
-    alice.client.patch(f"/dev/store/purchases/{token}", {"ending": "cancelled"})
+    alice.client.delete(f"/dev/store/purchases/{token}")
 
     clock.shift(timedelta(days=29))
     assert get_status(alice) == "trial"

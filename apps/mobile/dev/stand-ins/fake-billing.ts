@@ -64,10 +64,10 @@ export class FakeBilling implements Billing {
     this.purchaseCompleted.emit(await this.createPurchase(accountId));
   }
 
-  async endSubscription(ending: 'cancelled' | 'refunded'): Promise<void> {
+  async cancelSubscription(): Promise<void> {
     const token = await this.readToken();
     if (token === null) throw new Error('The store account has no subscription');
-    await this.http.patch(`/purchases/${token}`, { ending });
+    await this.http.delete(`/purchases/${token}`);
   }
 
   async getProduct(): Promise<Product> {

@@ -158,7 +158,7 @@ describe('entitlement', () => {
     alice.setAppStatus('background');
     await waitForState(alice.session.socket.store, () => !alice.session.socket.isConnected);
 
-    await alice.device.billing.endSubscription('cancelled');
+    await alice.device.billing.cancelSubscription();
     alice.setAppStatus('active');
 
     await expect.poll(() => getState(alice).entitlement?.willRenew).toBe(false);
@@ -175,7 +175,7 @@ describe('entitlement', () => {
 
   test('expires after a cancellation', async ({ alice, environment }) => {
     await alice.session.subscription.purchase();
-    await alice.device.billing.endSubscription('cancelled');
+    await alice.device.billing.cancelSubscription();
 
     await environment.advanceClocks(31 * DAY_MS);
     await alice.relaunch();

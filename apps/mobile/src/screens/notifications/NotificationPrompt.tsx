@@ -8,6 +8,7 @@ import { isPromptDue, markPromptAnswered } from '../../notifications/permission-
 import {
   AVATAR_RADIUS_RATIO,
   createThemedStyles,
+  iconSizes,
   radii,
   sizes,
   spacing,
@@ -27,7 +28,7 @@ function SampleNotification(): ReactElement {
     <View aria-hidden style={styles.sample}>
       <View style={styles.appIcon}>
         <ThemeProvider name="brand">
-          <Logo size={24} />
+          <Logo size={iconSizes.xl} />
         </ThemeProvider>
       </View>
       <View style={styles.texts}>

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, ErrorText, Text } from '../../components';
+import { useAppNavigation } from '../../navigation/routes';
 import { OfferCard } from './OfferCard';
 import { PaywallLinks } from './PaywallLinks';
 import { useCheckout } from './use-checkout';
@@ -13,6 +14,7 @@ interface PaywallCheckoutProps {
 
 export function PaywallCheckout({ startRequestedCall }: PaywallCheckoutProps): ReactElement {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
   const { offer, reloadOffer } = useOffer();
   const { runningAction, outcome, runAction } = useCheckout(startRequestedCall);
 
@@ -22,20 +24,27 @@ export function PaywallCheckout({ startRequestedCall }: PaywallCheckoutProps): R
   const outcomeText = hasMessage ? t(`subscription.outcomes.${outcome}`) : null;
   const canPurchase = offer.status === 'ready' && !isWaiting;
 
+  function renderMainAction(): ReactElement {
+    if (isWaiting)
+      return <Button label={t('common.continue')} onPress={() => navigation.goBack()} />;
+    if (offer.status === 'unavailable') {
+      return <Button label={t('common.retry')} onPress={reloadOffer} />;
+    }
+    return (
+      <Button
+        label={hasTrial ? t('subscription.startTrial') : t('subscription.subscribe')}
+        isLoading={runningAction === 'purchase'}
+        disabled={!canPurchase || runningAction === 'restore'}
+        onPress={() => runAction('purchase')}
+      />
+    );
+  }
+
   return (
     <>
       {canPurchase && <ErrorText text={outcomeText} />}
       <OfferCard offer={offer} waitingText={isWaiting ? outcomeText : null} />
-      {offer.status === 'unavailable' ? (
-        <Button label={t('common.retry')} onPress={reloadOffer} />
-      ) : (
-        <Button
-          label={hasTrial ? t('subscription.startTrial') : t('subscription.subscribe')}
-          isLoading={runningAction === 'purchase'}
-          disabled={!canPurchase || runningAction === 'restore'}
-          onPress={() => runAction('purchase')}
-        />
-      )}
+      {renderMainAction()}
       <View>
         <Text variant="caption" color="textSecondary" isCentered>
           {hasTrial ? t('subscription.trialTerms') : t('subscription.renewalTerms')}
