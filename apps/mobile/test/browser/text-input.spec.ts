@@ -16,9 +16,10 @@ test('text over 4,000 characters is refused and stays in the composer', async ({
   const text = 'x'.repeat(4001);
 
   await alice.pasteText(getComposer(alice), text);
+  await alice.getButton('chat.send').click();
 
   await expect(alice.getText('chat.tooLong')).toBeVisible();
-  await expect(alice.getButton('chat.send')).toBeDisabled();
+  await expect(getMessages(alice)).toHaveCount(0);
   await expect(getComposer(alice)).toHaveValue(text);
 });
 
