@@ -10,6 +10,7 @@ import {
 } from './attachments/attachment-services';
 import { AttachmentStorage } from './attachments/attachment-storage';
 import { CallService } from './calls/call-service';
+import { HistoryService } from './history/history-service';
 import { LocalizationService } from './i18n/localization-service';
 import type { Conversation } from './messaging/conversation';
 import { DeliveryService } from './messaging/delivery-service';
@@ -68,6 +69,7 @@ export interface ChatServices extends Stoppable {
   typing: TypingService;
   verification: VerificationService;
   calls: CallService;
+  history: HistoryService;
 }
 
 type AppScope = Omit<Services, 'session' | 'stop'>;
@@ -96,8 +98,9 @@ function startChat(app: AppScope, session: SessionScope, conversation: Conversat
     messages,
     callStore: calls.store,
   });
+  const history = new HistoryService({ platform, conversation, socket, http, attachments });
 
-  const running = { attachments, calls, delivery, timeline, readTracker, search, typing };
+  const running = { attachments, calls, delivery, history, timeline, readTracker, search, typing };
   const backgroundTasks = [
     startProfileSharing(conversation, profile.store, platform),
     startKeyRenewal(conversation, platform.clock),

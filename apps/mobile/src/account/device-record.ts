@@ -15,6 +15,8 @@ export interface DeviceRecord extends OwnProfile {
   keyId: number | null;
   /** False after a sign-in, until the server confirms that `keyId` is the account's current key. */
   isKeyConfirmed: boolean;
+  /** While false, a pair of this account was made on another phone and can have a history. */
+  hasUsedPairingCode: boolean;
 }
 
 const INITIAL_RECORD: DeviceRecord = {
@@ -24,6 +26,7 @@ const INITIAL_RECORD: DeviceRecord = {
   identityStorageKey: null,
   keyId: null,
   isKeyConfirmed: false,
+  hasUsedPairingCode: false,
 };
 
 export async function loadDeviceRecord(database: Database): Promise<DeviceRecord> {

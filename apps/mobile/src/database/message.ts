@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import type { Attachment } from './attachment';
 
 export const ATTACHMENT_TYPES = ['image', 'video', 'file', 'voice'] as const;
@@ -10,15 +11,18 @@ export type MessageType = 'text' | AttachmentType | 'system' | 'unsupported' | '
 export type MessageState = 'queued' | 'sent' | 'delivered' | 'read' | 'unsent' | 'failed';
 
 /** What a system line reports. The line's `fromMe` tells who caused it. */
-export type SystemEvent =
-  | { type: 'timerChanged'; timerSec: number }
-  | { type: 'keyChanged' }
-  | {
-      type: 'call';
-      kind: 'voice' | 'video';
-      outcome: 'answered' | 'missed' | 'declined' | 'failed';
-      durationSec: number;
-    };
+export const systemEventSchema = z.discriminatedUnion('type', [
+  z.object({ type: z.literal('timerChanged'), timerSec: z.uint32() }),
+  z.object({ type: z.literal('keyChanged') }),
+  z.object({
+    type: z.literal('call'),
+    kind: z.enum(['voice', 'video']),
+    outcome: z.enum(['answered', 'missed', 'declined', 'failed']),
+    durationSec: z.number().nonnegative(),
+  }),
+]);
+
+export type SystemEvent = z.infer<typeof systemEventSchema>;
 
 /** The message that a reply refers to. It is read from that message, so it empties with it. */
 export interface Quote {

@@ -3,6 +3,8 @@ export const QUEUED_SORT_PREFIX = '~';
 /** Sorts after every message. */
 export const END_SORT_KEY = '~~';
 
+export const SORT_KEY_PATTERN = /^\d{14} [0-9a-f-]{36} \d{10}$/;
+
 function padNumber(value: number, length: number): string {
   return String(value).padStart(length, '0');
 }

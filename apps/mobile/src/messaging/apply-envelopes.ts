@@ -1,4 +1,5 @@
 import type { Envelope } from '../api/types';
+import { applyHistoryPayload } from '../history/history-protocol';
 import { getCursor, isAfterCursor } from './envelope-position';
 import {
   type IncomingMessage,
@@ -64,6 +65,8 @@ async function applyUpdate(
     }
     case 'typing':
       return;
+    default:
+      return applyHistoryPayload(transaction, payload);
   }
 }
 

@@ -1,5 +1,6 @@
 import type { Chain, KemKeyPair } from '@twonook/crypto';
 import type { Cursor, DeviceKey, Pair } from '../api/types';
+import type { HistoryState } from '../history/history-state';
 import type { ClockSnapshot } from './server-clock';
 
 export interface SharedProfile {
@@ -29,7 +30,7 @@ export interface ChainState {
   needsKeyOffer: boolean;
 }
 
-export interface ConversationRecord extends ChainState {
+export interface ConversationRecord extends ChainState, HistoryState {
   pairId: string;
   /** The partner left. The history is read-only. */
   hasEnded: boolean;
@@ -90,6 +91,9 @@ export function createConversationRecord(pair: Pair, ownKeyId: number): Conversa
     timer: { timerSec: 0, version: 0, authorId: pair.partner.accountId },
     draft: '',
     lastSeenSortKey: '',
+    historyImport: null,
+    historyExport: null,
+    sentHistoryBatch: null,
   };
 }
 

@@ -1,6 +1,7 @@
 import { deriveSessionKey } from '@twonook/crypto';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { OwnKey } from '../account/device-key-service';
+import { loadDeviceRecord } from '../account/device-record';
 import type { DeviceKey, Pair } from '../api/types';
 import { takeChangedMessageIds } from '../database/change-tracking';
 import { deleteExpiredMessages } from '../database/expiry-queries';
@@ -52,7 +53,9 @@ export class Conversation {
 
   static async createForPair(context: ConversationContext, pair: Pair): Promise<Conversation> {
     assertValidPartnerKey(pair.partner.accountId, pair.partner.deviceKey);
+    const { hasUsedPairingCode } = await loadDeviceRecord(context.database);
     const record = createConversationRecord(pair, context.ownKey.id);
+    if (!hasUsedPairingCode) record.historyImport = { status: 'offered' };
     await saveFields(context.database, 'conversation', record);
     return new Conversation(context, record);
   }

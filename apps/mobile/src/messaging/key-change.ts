@@ -2,7 +2,9 @@ import { v4 as generateUuid } from 'uuid';
 import type { DeviceKey } from '../api/types';
 import { failUndeliveredMessages } from '../database/delivery-queries';
 import { startOwnTimers } from '../database/expiry-queries';
+import { cancelTransfers } from '../history/history-protocol';
 import { INITIAL_CHAIN_STATE } from './conversation-record';
+import { SERVER_RETENTION_MS } from './message-rules';
 import {
   deleteRows,
   discardTransmissions,
@@ -10,12 +12,18 @@ import {
   listAllRows,
   type OutboxRow,
 } from './outbox';
-import { repeatOwnUpdates } from './own-updates';
+import { repeatEditsAndReactions, repeatUnsends } from './own-updates';
 import type { Payload } from './payloads';
 import { insertSystemLine } from './system-lines';
 import type { Transaction } from './transaction';
 
-const KEY_BOUND_PAYLOAD_TYPES: readonly Payload['type'][] = ['keyOffer', 'unsentMessages'];
+const KEY_BOUND_PAYLOAD_TYPES: readonly Payload['type'][] = [
+  'keyOffer',
+  'unsentMessages',
+  'historyApproval',
+  'historyPull',
+  'historyBatch',
+];
 
 export function isSameKey(first: DeviceKey, second: DeviceKey | null): boolean {
   return (
@@ -38,6 +46,7 @@ export async function abandonPendingReceipts({ database, now }: Transaction): Pr
 
 async function announceKeyChange(transaction: Transaction, fromMe: boolean): Promise<void> {
   transaction.updateRecord({ isPartnerVerified: false });
+  await cancelTransfers(transaction);
   await insertSystemLine(transaction, {
     id: generateUuid(),
     event: { type: 'keyChanged' },
@@ -59,6 +68,8 @@ export async function applyOwnKeyChange(transaction: Transaction, ownKeyId: numb
   transaction.updateRecord({ ownKeyId, lastSequenceNumber: 0, expectsUnsentMessages: true });
   if (transaction.record.hasEnded) return;
   await announceKeyChange(transaction, true);
+  // This phone lacks what arrived while the account was signed in elsewhere.
+  transaction.updateRecord({ historyImport: { status: 'offered' } });
   await restartSession(transaction);
 }
 
@@ -82,5 +93,8 @@ export async function acceptPartnerKey(transaction: Transaction, key: DeviceKey)
   if (!isSameKey(key, transaction.record.pendingPartnerKey)) return;
   transaction.updateRecord({ partnerKey: key, pendingPartnerKey: null });
   await restartSession(transaction);
-  await repeatOwnUpdates(transaction);
+  // The server deleted the notices that were addressed to the old key.
+  const startTime = transaction.now - SERVER_RETENTION_MS;
+  await repeatUnsends(transaction, startTime);
+  await repeatEditsAndReactions(transaction, startTime);
 }

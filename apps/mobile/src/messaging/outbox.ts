@@ -13,7 +13,7 @@ export type OutboxItem =
   | { type: 'message' | 'edit' | 'reaction'; messageId: string }
   | { type: 'unsend'; messageId: string; envelopeId: string }
   | { type: 'keyAccept'; offer: PayloadOf<'keyOffer'> }
-  | { type: 'payload'; payload: Payload; expirations?: Expiration[]; blobKey?: string };
+  | { type: 'payload'; payload: Payload; expirations?: Expiration[] };
 
 /** The bytes that every transmission of an outbox row repeats. */
 export interface Transmission {

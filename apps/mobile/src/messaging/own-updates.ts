@@ -1,4 +1,3 @@
-import { SERVER_RETENTION_MS } from './message-rules';
 import { enqueueItem, enqueuePayload, type OutboxItem } from './outbox';
 import type { Transaction } from './transaction';
 
@@ -14,20 +13,30 @@ export async function recordOwnUpdate(transaction: Transaction, item: OutboxItem
     .execute();
 }
 
-/** Queues the recent updates again: the server deleted those addressed to the partner's old key. */
-export async function repeatOwnUpdates(transaction: Transaction): Promise<void> {
+/** Queues the list of the user's unsends from `startTime` on. */
+export async function repeatUnsends(transaction: Transaction, startTime: number): Promise<void> {
+  const unsends = await transaction.database
+    .selectFrom('ownUpdates')
+    .select('messageId')
+    .where('type', '=', 'unsend')
+    .where('updatedAt', '>=', startTime)
+    .orderBy('updatedAt', 'desc')
+    .limit(MAX_REPEATED_UNSEND_COUNT)
+    .execute();
+  const messageIds = unsends.map(({ messageId }) => messageId);
+  await enqueuePayload(transaction, { type: 'unsentMessages', messageIds });
+}
+
+/** Queues the user's edits and reactions from `startTime` on again. */
+export async function repeatEditsAndReactions(
+  transaction: Transaction,
+  startTime: number,
+): Promise<void> {
   const updates = await transaction.database
     .selectFrom('ownUpdates')
     .select(['messageId', 'type'])
-    .where('updatedAt', '>', transaction.now - SERVER_RETENTION_MS)
-    .orderBy('updatedAt', 'desc')
+    .where('updatedAt', '>=', startTime)
     .execute();
-
-  const messageIds = updates
-    .filter(({ type }) => type === 'unsend')
-    .slice(0, MAX_REPEATED_UNSEND_COUNT)
-    .map(({ messageId }) => messageId);
-  await enqueuePayload(transaction, { type: 'unsentMessages', messageIds });
   for (const { type, messageId } of updates) {
     if (type !== 'unsend') await enqueueItem(transaction, { type, messageId });
   }

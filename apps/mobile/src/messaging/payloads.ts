@@ -2,6 +2,7 @@ import { z } from 'zod';
 import type { EnvelopeKind } from '../api/types';
 import { attachmentDescriptorSchema } from '../database/attachment';
 import { ATTACHMENT_TYPES } from '../database/message';
+import { historyPayloadSchema } from '../history/history-payloads';
 
 const KEM_PUBLIC_KEY_PATTERN = /^[A-Za-z0-9+/]{1622}==$/;
 const KEM_CIPHERTEXT_PATTERN = /^[A-Za-z0-9+/]{1494}==$/;
@@ -73,6 +74,7 @@ const payloadSchema = z.discriminatedUnion('type', [
     chainId,
     kemCiphertext: z.string().regex(KEM_CIPHERTEXT_PATTERN),
   }),
+  historyPayloadSchema,
 ]);
 
 export type Payload = z.infer<typeof payloadSchema>;
@@ -93,6 +95,11 @@ export const KIND_BY_PAYLOAD_TYPE: Record<Payload['type'], EnvelopeKind> = {
   profile: 'contentUpdate',
   edit: 'contentUpdate',
   reaction: 'contentUpdate',
+  historyRequest: 'contentUpdate',
+  historyApproval: 'contentUpdate',
+  historyPull: 'contentUpdate',
+  historyBatch: 'contentUpdate',
+  historyEnd: 'contentUpdate',
   callSignal: 'callSignal',
   keyOffer: 'keyUpdate',
   keyAccept: 'keyUpdate',

@@ -1,5 +1,6 @@
 import { computeSafetyCode } from '@twonook/crypto';
 import type { DeviceKey } from '../api/types';
+import { endTransfer } from '../history/history-protocol';
 import type { Conversation } from './conversation';
 import type { ConversationRecord } from './conversation-record';
 import { acceptPartnerKey, isSameKey } from './key-change';
@@ -38,6 +39,9 @@ export class VerificationService {
   }
 
   clearVerified(): Promise<void> {
-    return this.conversation.updateRecord({ isPartnerVerified: false });
+    return this.conversation.runTransaction((transaction) => {
+      transaction.updateRecord({ isPartnerVerified: false });
+      return endTransfer(transaction, 'historyExport', 'cancelled');
+    });
   }
 }

@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import type { SignedInAccount } from '../account/account-service';
 import type { OwnKey } from '../account/device-key-service';
+import { updateDeviceRecord } from '../account/device-record';
 import { hasErrorCode } from '../api/api-error';
 import type { SocketClient } from '../api/socket-client';
 import type { Pair } from '../api/types';
@@ -65,13 +66,16 @@ export class PairingService {
   async createCode(): Promise<PairingCode> {
     const { account, clock } = this.dependencies;
     const { code, expiresInSec } = await account.http.sendRequest('post', '/pair/code');
+    await updateDeviceRecord(account.database, { hasUsedPairingCode: true });
     const lifetimeMs = expiresInSec * SECOND_MS;
     return { code, lifetimeMs, expiresAt: clock.getWallTime() + lifetimeMs };
   }
 
   async joinPair(code: string): Promise<void> {
+    const { database, http } = this.dependencies.account;
+    await updateDeviceRecord(database, { hasUsedPairingCode: true });
     try {
-      await this.dependencies.account.http.sendRequest('post', '/pair/join', { body: { code } });
+      await http.sendRequest('post', '/pair/join', { body: { code } });
     } catch (error) {
       // The response to an earlier, successful attempt was lost.
       if (!hasErrorCode(error, 'already_paired')) throw error;

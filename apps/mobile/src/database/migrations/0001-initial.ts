@@ -58,6 +58,7 @@ export const initialStatements = [
     updatedAt integer not null,
     primary key (messageId, type)
   ) strict, without rowid`,
+  'create index ownUpdatesByTime on ownUpdates (updatedAt)',
 
   'create table deletedMessages (id text primary key) strict, without rowid',
   'create table deletedAttachments (messageId text primary key) strict',
