@@ -5,6 +5,7 @@ import { Header, Logo, Row, ScrollScreen, Section, Text } from '../../components
 import { useLanguage, useOptionalStore, useServiceScopes } from '../../hooks';
 import type { ScreenProps } from '../../navigation/routes';
 import { spacing } from '../../theme';
+import { RestoreHistoryRow } from '../history/RestoreHistoryRow';
 import { DeliverySettingRows } from '../notifications/DeliverySettingRows';
 import { NotificationBanner } from '../notifications/NotificationBanner';
 import { SubscriptionRow } from '../subscription/SubscriptionRow';
@@ -30,6 +31,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
         <Section title={t('settings.sections.pair')}>
           <PairRows />
           <SubscriptionRow />
+          <RestoreHistoryRow />
         </Section>
       ) : (
         <SubscriptionRow />
