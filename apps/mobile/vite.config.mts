@@ -1,7 +1,7 @@
 import path from 'node:path';
 import react from '@vitejs/plugin-react';
 import { defineConfig } from 'vite';
-import { createWorkletsPlugin } from '../../scripts/vite-worklets-plugin.mjs';
+import { createWorkletsPlugin } from './dev/vite-worklets-plugin.mjs';
 
 const sourceExtensions = ['.tsx', '.ts', '.mjs', '.js'];
 const extensions = [...sourceExtensions.map((name) => `.web${name}`), ...sourceExtensions, '.json'];

@@ -4,7 +4,7 @@ import path from 'node:path';
 import { transformSync } from '@babel/core';
 import workletsManifest from 'react-native-worklets/package.json' with { type: 'json' };
 
-const CACHE_DIRECTORY = path.join(import.meta.dirname, '../node_modules/.cache/worklets');
+const CACHE_DIRECTORY = path.join(import.meta.dirname, '../../../node_modules/.cache/worklets');
 
 function createBabelOptions(filename) {
   return {
