@@ -16,6 +16,12 @@ const USER_TEXT_PROPS = [
   'aria-(label|valuetext)',
   'alt|body|description|label|message|placeholder|subtitle|text|title',
 ];
+const USER_TEXT_PARENTS = [
+  `JSXAttribute[name.name=/^(${USER_TEXT_PROPS.join('|')})$/]`,
+  'JSXElement > JSXExpressionContainer',
+  'JSXElement > JSXExpressionContainer > ConditionalExpression',
+  'CallExpression[callee.name=/^(announceText|showToast|showErrorToast)$/]',
+];
 
 export default defineConfig(
   globalIgnores([
@@ -89,21 +95,17 @@ export default defineConfig(
   importDirectionConfigs,
   {
     name: 'translated text',
-    files: ['apps/mobile/src/**/*.tsx'],
+    files: ['apps/mobile/src/**/*.{ts,tsx}'],
     ignores: TEST_FILES,
     plugins: { i18next },
     rules: {
       'i18next/no-literal-string': ['error', { mode: 'jsx-text-only' }],
       'no-restricted-syntax': [
         'error',
-        {
-          selector: `JSXAttribute[name.name=/^(${USER_TEXT_PROPS.join('|')})$/] > Literal[value=/[A-Za-z]/]`,
+        ...USER_TEXT_PARENTS.map((parent) => ({
+          selector: `${parent} > Literal[value=/[A-Za-z]/]`,
           message: 'Text that users see or hear comes from a translation key.',
-        },
-        {
-          selector: 'JSXElement > JSXExpressionContainer > Literal[value=/[A-Za-z]/]',
-          message: 'Text that users see or hear comes from a translation key.',
-        },
+        })),
       ],
     },
   },
