@@ -58,6 +58,7 @@ async function startServices(): Promise<void> {
     spawnPython([...CELERY_ARGUMENTS, 'beat', '--schedule', schedulePath], SERVICE_OPTIONS),
   );
   await waitUntilHealthy(apiUrl, api);
+  if (isStopping) return;
   console.log(`The API is at ${apiUrl}. Open the address below for the two phones.`);
 
   superviseService(
