@@ -1,3 +1,18 @@
+/** Patterns for the paths in node_modules that hold ES modules or untranspiled source. */
+const UNTRANSPILED_PATHS = [
+  '.*\\.mjs$',
+  '.*react-native',
+  '@noble/',
+  '@react-navigation/',
+  '@scure/',
+  '@shopify/',
+  'direction/',
+  'kysely/',
+  'qr/',
+  'standard-navigation/',
+  'uuid/',
+];
+
 // Jest runs the code that imports React Native. Vitest runs the rest.
 module.exports = {
   preset: '@react-native/jest-preset',
@@ -9,10 +24,7 @@ module.exports = {
     './test/jest/mock-native-modules.ts',
   ],
   transform: { '\\.mjs$': 'babel-jest' },
-  // These packages publish only ES modules or untranspiled source.
-  transformIgnorePatterns: [
-    'node_modules/(?!.*react-native|@react-navigation|@noble|@scure|@shopify|kysely|qr/|uuid)',
-  ],
+  transformIgnorePatterns: [`node_modules/(?!${UNTRANSPILED_PATHS.join('|')})`],
   clearMocks: true,
   testTimeout: 120_000,
 };

@@ -3,4 +3,13 @@ flows:
   - '*'
 executionOrder:
   continueOnFailure: false
-  flowsOrder: [sign-in, pair, send-and-unsend, relaunch, verify-safety-code, subscribe-and-call, delete-account]
+  flowsOrder:
+    [
+      sign-in,
+      pair,
+      send-and-unsend,
+      relaunch,
+      verify-safety-code,
+      subscribe-and-call,
+      delete-account,
+    ]

@@ -19,7 +19,9 @@ const HERMESC_PATHS: Partial<Record<NodeJS.Platform, string>> = {
 };
 
 /** Metro writes an index map, with one section per module. */
-const sourceMapSchema = z.object({ sections: z.array(z.object({ map: z.object({ sources: z.array(z.string()) }) })).nonempty() });
+const sourceMapSchema = z.object({
+  sections: z.array(z.object({ map: z.object({ sources: z.array(z.string()) }) })).nonempty(),
+});
 
 /** Returns the bundle's path. Its source map is beside it. */
 function buildBundle(platformName: PlatformName): string {

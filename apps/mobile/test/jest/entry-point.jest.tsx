@@ -1,18 +1,30 @@
-import { render, screen } from '@testing-library/react-native';
+import { render, screen, userEvent } from '@testing-library/react-native';
 import { AppRegistry } from 'react-native';
 
-describe('the phone entry point', () => {
-  it('renders the welcome screen on a fresh installation', async () => {
-    const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
-    jest.requireActual('../../index');
-    const [appName, getRoot] = registerComponent.mock.lastCall;
-    const Root = getRoot();
+const WAIT_OPTIONS = { timeout: 60_000 };
 
+const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
+jest.requireActual('../../index');
+const [appName, getRoot] = registerComponent.mock.lastCall;
+const Root = getRoot();
+
+describe('the phone entry point', () => {
+  it('registers the name that both native projects start', () => {
+    expect(appName).toBe('Twonook');
+  });
+
+  it('leads from the welcome screen to the e-mail form', async () => {
     await render(<Root />);
 
-    expect(appName).toBe('Twonook');
+    const button = await screen.findByRole(
+      'button',
+      { name: 'Continue with e-mail' },
+      WAIT_OPTIONS,
+    );
+    await userEvent.press(button);
+
     expect(
-      await screen.findByRole('button', { name: 'Continue with e-mail' }, { timeout: 30_000 }),
+      await screen.findByRole('button', { name: 'Send code' }, WAIT_OPTIONS),
     ).toBeOnTheScreen();
   });
 });

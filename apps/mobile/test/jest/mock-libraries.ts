@@ -22,6 +22,7 @@ jest.mock(
 jest.mock('@dr.pogodin/react-native-fs', () => ({
   CachesDirectoryPath: '/caches',
   DocumentDirectoryPath: '/documents',
+  exists: jest.fn(async () => false),
   mkdir: jest.fn(async () => {}),
   readdir: jest.fn(async () => []),
   unlink: jest.fn(async () => {}),
