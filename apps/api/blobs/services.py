@@ -29,9 +29,7 @@ def get_readable_blob(key: UUID, account_id: UUID) -> Blob:
     return blob
 
 
-def retain_blob(
-    key: UUID, *, uploader_id: UUID, envelope_id: UUID | None, delete_at: datetime
-) -> None:
+def retain_blob(key: UUID, *, uploader_id: UUID, envelope_id: UUID, delete_at: datetime) -> None:
     """Keep the blob until `delete_at`, or until the message `envelope_id` expires."""
     blobs = select_live_blobs().filter(key=key, uploader_id=uploader_id)
     if not blobs.update(envelope_id=envelope_id, delete_at=delete_at):

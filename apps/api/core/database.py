@@ -1,4 +1,5 @@
-from collections.abc import Callable
+from collections.abc import Callable, Iterator
+from contextlib import contextmanager
 from typing import Any, ParamSpec, TypeVar, cast
 
 from asgiref.sync import sync_to_async
@@ -10,6 +11,7 @@ Parameters = ParamSpec("Parameters")
 Result = TypeVar("Result")
 
 DELETE_BATCH_SIZE = 1000
+PREPARE_AFTER_EXECUTIONS = 5
 
 
 def get_pool() -> ConnectionPool:
@@ -19,6 +21,21 @@ def get_pool() -> ConnectionPool:
 def release_connection() -> None:
     """Return this thread's connection to the pool. The next query takes one again."""
     connection.close()
+
+
+@contextmanager
+def prepare_statements() -> Iterator[None]:
+    """Let PostgreSQL reuse the plans of the block's repeated queries.
+
+    It is not the default, because a plan made for an empty table can scan a full one.
+    """
+    connection.ensure_connection()
+    driver_connection = connection.connection
+    driver_connection.prepare_threshold = PREPARE_AFTER_EXECUTIONS
+    try:
+        yield
+    finally:
+        driver_connection.prepare_threshold = None
 
 
 async def run_in_thread(

@@ -106,7 +106,7 @@ class Batch:
             retain_blob(
                 envelope.blob_key,
                 uploader_id=sender.account_id,
-                envelope_id=envelope.id if envelope.kind is EnvelopeKind.MESSAGE else None,
+                envelope_id=envelope.id,
                 delete_at=self._sent_at + UNREAD_RETENTION,
             )
         for expiration in envelope.expirations:

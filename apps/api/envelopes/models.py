@@ -1,5 +1,6 @@
 from django.db import models
 
+from envelopes.fields import BytesField
 from pairs.models import Pair
 
 
@@ -26,8 +27,8 @@ class Envelope(models.Model):
     sender_key_id = models.BigIntegerField()
     recipient_key_id = models.BigIntegerField()
     sequence_number = models.BigIntegerField()
-    nonce = models.BinaryField()
-    ciphertext = models.BinaryField()
+    nonce = BytesField()
+    ciphertext = BytesField()
     blob_key = models.UUIDField(null=True)
     sent_at = models.DateTimeField()
     # Null for the kinds that are kept until the recipient's cursor passes them.

@@ -6,6 +6,7 @@ from uuid import UUID
 from django.db.models import OuterRef, Subquery
 
 from accounts.models import Session
+from core.database import prepare_statements
 from envelopes.models import Envelope
 
 
@@ -56,4 +57,7 @@ PARTICIPANT_ROWS = Session.objects.values_list(
 
 def load_participants(session_ids: Collection[UUID]) -> dict[UUID, Participant]:
     """Return the participants by session id, with one query."""
-    return {row[0]: Participant(*row[1:]) for row in PARTICIPANT_ROWS.filter(id__in=session_ids)}
+    # Planning the joins takes PostgreSQL three times as long as executing them.
+    with prepare_statements():
+        rows = list(PARTICIPANT_ROWS.filter(id__in=session_ids))
+    return {row[0]: Participant(*row[1:]) for row in rows}

@@ -12,7 +12,6 @@ MAX_CIPHERTEXT_BYTES = 96 * 1024
 MAX_ENVELOPES_PER_REQUEST = 100
 MAX_CIPHERTEXT_BYTES_PER_REQUEST = 512 * 1024
 MAX_EXPIRATIONS_PER_RECEIPT = 500
-KINDS_WITH_BLOB = {EnvelopeKind.MESSAGE, EnvelopeKind.CONTENT_UPDATE}
 
 Uint32 = Annotated[int, Field(strict=True, ge=0, le=2**32 - 1)]
 Nonce = Annotated[
@@ -66,8 +65,8 @@ class OutgoingEnvelope(EnvelopeFields):
     def validate_kind(self) -> Self:
         if (self.sequence_number == 0) != (self.kind is EnvelopeKind.TYPING):
             raise ValueError("sequenceNumber must be 0 for kind typing, and only for it")
-        if self.blob_key and self.kind not in KINDS_WITH_BLOB:
-            raise ValueError("blobKey needs kind message or contentUpdate")
+        if self.blob_key and self.kind is not EnvelopeKind.MESSAGE:
+            raise ValueError("blobKey needs kind message")
         if self.expirations and self.kind is not EnvelopeKind.RECEIPT:
             raise ValueError("expirations needs kind receipt")
         return self

@@ -2,6 +2,7 @@ from datetime import timedelta
 from uuid import UUID
 
 from django.db import transaction
+from django.db.models import Q
 from django.utils import timezone
 
 from accounts.models import DeviceKey
@@ -97,6 +98,15 @@ def dissolve_pair(account_id: UUID, pair_id: UUID | None = None) -> None:
     pair_dissolved.send(
         Pair, pair_id=membership.pair_id, account_ids=(account_id, membership.partner_id)
     )
+
+
+@transaction.atomic
+def delete_pairs(account_id: UUID) -> None:
+    dissolve_pair(account_id)
+    pairs = Pair.objects.filter(Q(account_a_id=account_id) | Q(account_b_id=account_id))
+    # Without the lock, a send in progress could add an envelope and make the deletion fail.
+    pair_ids = list(pairs.select_for_update().order_by("id").values_list("id", flat=True))
+    Pair.objects.filter(id__in=pair_ids).delete()
 
 
 def delete_expired_pairing_data() -> None:

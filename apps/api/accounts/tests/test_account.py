@@ -1,7 +1,13 @@
+from contextlib import suppress
+
 from django.apps import apps
+from django.db import OperationalError, connection, transaction
+from django.utils import timezone
 
 from accounts.models import Account, SignInCode
 from core.tasks import delete_expired_data
+from envelopes.mapping import build_row
+from envelopes.payloads import OutgoingEnvelope
 from testing.actions import (
     create_pairing_code,
     enter_pairing_code,
@@ -66,3 +72,20 @@ def test_both_partners_can_delete_at_once(alice, bob, pair):
 
     assert [response.status_code for response in responses] == [204, 204]
     assert not Account.objects.exists()
+
+
+def test_send_in_progress_does_not_make_the_deletion_fail(alice, bob, pair):
+    row = build_row(OutgoingEnvelope.parse_data(build_envelope(pair, 1)), bob.id, timezone.now())
+
+    def insert_envelope():
+        with suppress(OperationalError), transaction.atomic(), connection.cursor() as cursor:
+            cursor.execute("SET LOCAL lock_timeout = 1")
+            row.save()
+
+    def insert_before_pair_deletion(execute, sql, *arguments):
+        if sql.startswith('DELETE FROM "pairs_pair"'):
+            run_concurrently(insert_envelope)
+        return execute(sql, *arguments)
+
+    with connection.execute_wrapper(insert_before_pair_deletion):
+        assert alice.client.delete("/account").status_code == 204

@@ -77,6 +77,8 @@ STORAGES = build_storages(
     if BLOB_STORAGE_BACKEND == DIRECTORY_STORAGE_BACKEND
     else env.json("BLOB_STORAGE_OPTIONS", default={}),
 )
+# django-storages otherwise holds a whole download in memory.
+AWS_S3_MAX_MEMORY_SIZE = GS_MAX_MEMORY_SIZE = 1024**2
 
 EMAIL_HOST: str = env.str("EMAIL_HOST", default="")
 EMAIL_PORT: int = env.int("EMAIL_PORT", default=587)

@@ -12,6 +12,7 @@ def build_databases(url: str, pool_size: int) -> dict[str, dict[str, Any]]:
     database["CONN_HEALTH_CHECKS"] = True
     database["OPTIONS"] = {
         "connect_timeout": 5,
+        "server_side_binding": True,
         "pool": {
             "min_size": 1,
             "max_size": pool_size,
@@ -30,4 +31,10 @@ def build_broker_options(key_prefix: str) -> dict[str, Any]:
 
 
 def build_storages(backend: str, options: dict[str, Any]) -> dict[str, dict[str, Any]]:
+    if backend == "storages.backends.s3.S3Storage":
+        # Imported here because it is slow to import and large.
+        from boto3.s3.transfer import TransferConfig
+
+        # Parallel parts would hold most of an upload in memory.
+        options = {"transfer_config": TransferConfig(use_threads=False), **options}
     return {"default": {"BACKEND": backend, "OPTIONS": options}}

@@ -1,6 +1,8 @@
 import django.db.models.deletion
 from django.db import migrations, models
 
+import envelopes.fields
+
 
 class Migration(migrations.Migration):
     initial = True
@@ -39,8 +41,8 @@ class Migration(migrations.Migration):
                 ("sender_key_id", models.BigIntegerField()),
                 ("recipient_key_id", models.BigIntegerField()),
                 ("sequence_number", models.BigIntegerField()),
-                ("nonce", models.BinaryField()),
-                ("ciphertext", models.BinaryField()),
+                ("nonce", envelopes.fields.BytesField()),
+                ("ciphertext", envelopes.fields.BytesField()),
                 ("blob_key", models.UUIDField(null=True)),
                 ("sent_at", models.DateTimeField()),
                 ("delete_at", models.DateTimeField(null=True)),

@@ -118,6 +118,7 @@ def test_reused_sequence_number_is_refused(connect, alice, pair):
         ({"pairId": "00000000-0000-4000-8000-000000000000"}, "pair_changed"),
         ({"blobKey": "00000000-0000-4000-8000-000000000000"}, "blob_missing"),
         ({"kind": "unsend"}, "invalid_request"),
+        ({"kind": "timer", "blobKey": "00000000-0000-4000-8000-000000000000"}, "invalid_request"),
         ({"kind": "typing"}, "invalid_request"),
         ({"nonce": "AAAA"}, "invalid_request"),
         ({"ciphertext": "not base64"}, "invalid_request"),
