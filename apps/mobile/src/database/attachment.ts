@@ -26,7 +26,7 @@ export type TransferState =
   | 'notDownloaded'
   | 'downloadCancelled'
   | 'downloadFailed'
-  /** The server no longer has the blob. */
+  /** The server has no blob for it: it expired, or the message came with a restored history. */
   | 'unavailable'
   /** The file is on this phone, and nothing is left to transfer. */
   | 'complete';
