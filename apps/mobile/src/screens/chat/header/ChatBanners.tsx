@@ -8,6 +8,7 @@ import type { DeviceKey } from '../../../api/types';
 import { Banner, showErrorToast } from '../../../components';
 import { useAsyncAction, useChat, useSession, usePartner } from '../../../hooks';
 import { useAppNavigation } from '../../../navigation/routes';
+import { HistoryBanners, useHasHistoryBanner } from '../../history/HistoryBanners';
 import { useHasEnded } from '../use-has-ended';
 
 export function ChatBanners(): ReactElement | null {
@@ -19,6 +20,7 @@ export function ChatBanners(): ReactElement | null {
   const isOffline = useStore(useSession().socket.store, (state) => state.status === 'offline');
   const isVerified = useStore(conversation.store, (record) => record.isPartnerVerified);
   const pendingKey = useStore(conversation.store, (record) => record.pendingPartnerKey);
+  const hasHistoryBanner = useHasHistoryBanner();
   const keyAcceptance = useAsyncAction(
     'acceptKey',
     (key: DeviceKey) => verification.acceptKey(key),
@@ -40,7 +42,8 @@ export function ChatBanners(): ReactElement | null {
           }}
         />
       )}
-      {!isVerified && !pendingKey && !isOffline && (
+      {!pendingKey && <HistoryBanners />}
+      {!isVerified && !pendingKey && !isOffline && !hasHistoryBanner && (
         <Banner
           icon={ScanLine}
           text={t('chat.verifyPrompt', { name })}
