@@ -1,5 +1,11 @@
 import { MINUTE_MS } from '../../src/utils/time';
 import { expect, test } from '../support/browser';
+import {
+  expectMediaToArrive,
+  getCallScreen,
+  placeCall,
+  startTrial,
+} from '../support/browser/calls';
 import { getRow, openSettings, setAuthenticationResult } from '../support/browser/settings';
 
 async function enableAppLock(phone) {
@@ -23,7 +29,9 @@ async function simulateBackgroundPeriod(phone, durationMs) {
 }
 
 function getLastMessageState(phone) {
-  return phone.page.evaluate(() => window.phone.chat.timeline.store.getState().messages.at(-1)?.state);
+  return phone.page.evaluate(
+    () => window.phone.chat.timeline.store.getState().messages.at(-1)?.state,
+  );
 }
 
 test('the lock screen exposes no other control', async ({ couple: { alice } }) => {
@@ -60,4 +68,18 @@ test('the app locks only after the chosen delay', async ({ createPhone }) => {
 
   await simulateBackgroundPeriod(phone, 15 * MINUTE_MS);
   await expect(phone.getText('lock.title')).toBeVisible();
+});
+
+test('a call can be answered while the app stays locked', async ({ couple: { alice, bob } }) => {
+  await enableAppLock(alice);
+  await relaunchLocked(alice);
+  await startTrial(bob);
+
+  await placeCall(bob, 'voice');
+  await alice.getButton('calls.answer').click();
+
+  await expect(getCallScreen(alice)).toBeVisible();
+  await expectMediaToArrive([alice, bob], ['audio']);
+  await alice.getButton('calls.end').click();
+  await expect(alice.getButton('lock.unlock')).toBeVisible();
 });

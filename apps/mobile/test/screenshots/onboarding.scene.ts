@@ -1,9 +1,10 @@
 import { MINUTE_MS } from '../../src/utils/time';
 import { expect, test } from '../support/browser';
+import { submitEmail } from '../support/browser/screens';
+import { suspendTimers } from '../support/browser/timers';
 
 async function requestCode(phone) {
-  await phone.getField('onboarding.email.label').fill(phone.login.email);
-  await phone.getButton('onboarding.email.send').click();
+  await submitEmail(phone);
   await expect(phone.getField('onboarding.code.label')).toBeFocused();
 }
 
@@ -29,7 +30,6 @@ test('welcome and e-mail', async ({ createPhone }) => {
 
 test('sign-in code', async ({ createPhone, server, advanceClocks }) => {
   const phone = await createPhone('Sam');
-  await phone.getButton('onboarding.welcome.continue').click();
   await requestCode(phone);
   const code = await server.fetchSignInCode(phone.login.email);
   const field = phone.getField('onboarding.code.label');
@@ -48,10 +48,13 @@ test('sign-in code', async ({ createPhone, server, advanceClocks }) => {
 
 test('name and key setup', async ({ createPhone, server }) => {
   const phone = await createPhone('Sam');
-  const keyUpload = new Promise((resolve) => void phone.page.route('**/keys', resolve, { times: 1 }));
-  await phone.getButton('onboarding.welcome.continue').click();
+  const keyUpload = new Promise(
+    (resolve) => void phone.page.route('**/keys', resolve, { times: 1 }),
+  );
   await requestCode(phone);
-  await phone.getField('onboarding.code.label').fill(await server.fetchSignInCode(phone.login.email));
+  await phone
+    .getField('onboarding.code.label')
+    .fill(await server.fetchSignInCode(phone.login.email));
   await phone.getField('onboarding.name.label').fill('Sam');
   await phone.capture('name');
 
@@ -65,6 +68,22 @@ test('name and key setup', async ({ createPhone, server }) => {
 
   await phone.getButton('common.retry').click();
   await expect(phone.getText('pairing.title')).toBeVisible();
+});
+
+test('keys ready', async ({ createPhone, server }) => {
+  const phone = await createPhone('Sam');
+  await requestCode(phone);
+  await phone
+    .getField('onboarding.code.label')
+    .fill(await server.fetchSignInCode(phone.login.email));
+  await phone.getField('onboarding.name.label').fill('Sam');
+  await phone.page.waitForFunction(
+    () => window.phone.session.pairing.store.getState().status === 'unpaired',
+  );
+  await suspendTimers(phone);
+  await phone.getButton('common.continue').click();
+  await expect(phone.getText('onboarding.keys.readyTitle')).toBeVisible();
+  await phone.capture('key-setup-ready');
 });
 
 test('session replaced', async ({ createPhone }) => {

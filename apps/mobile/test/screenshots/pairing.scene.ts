@@ -1,15 +1,12 @@
 import { MINUTE_MS } from '../../src/utils/time';
 import { expect, test } from '../support/browser';
-
-async function readShownCode(phone) {
-  await expect(phone.getButton('pairing.share')).toBeEnabled();
-  return phone.page.getByTestId('code-display').textContent();
-}
+import { readPairingCode } from '../support/browser/screens';
+import { suspendTimers } from '../support/browser/timers';
 
 test('show code', async ({ createPhone, advanceClocks }) => {
   const phone = await createPhone('Sam');
   await phone.signIn();
-  await readShownCode(phone);
+  await readPairingCode(phone);
   await advanceClocks(1.5 * MINUTE_MS);
   await phone.capture('show-code');
 
@@ -29,7 +26,7 @@ test('show code', async ({ createPhone, advanceClocks }) => {
 test('enter code', async ({ createPhone }) => {
   const phone = await createPhone('Sam');
   await phone.signIn();
-  const ownCode = await readShownCode(phone);
+  const ownCode = await readPairingCode(phone);
   await phone.getByRole('tab', 'pairing.enterTab').click();
   const field = phone.getField('pairing.codeLabel');
   await field.fill('k7m');
@@ -56,11 +53,8 @@ test('enter code', async ({ createPhone }) => {
 test('partner joins', async ({ createPhone }) => {
   const [sam, robin] = await Promise.all([createPhone('Sam'), createPhone('Robin')]);
   await Promise.all([sam.signIn(), robin.signIn()]);
-  const code = await readShownCode(sam);
-  // Without timers the screen stays long enough for the capture.
-  await sam.page.evaluate(() => {
-    window.phone.platform.clock.setTimer = () => () => undefined;
-  });
+  const code = await readPairingCode(sam);
+  await suspendTimers(sam);
   await robin.getByRole('tab', 'pairing.enterTab').click();
   await robin.getField('pairing.codeLabel').fill(code);
   await expect(sam.getText('pairing.paired')).toBeVisible();

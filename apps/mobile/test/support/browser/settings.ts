@@ -12,12 +12,11 @@ export function getRow(
 
 /** Opens Settings from the chat or the pairing screen, and then the row titled `rowKey`. */
 export async function openSettings(phone: TestPhone, rowKey?: string): Promise<void> {
-  if (await phone.page.evaluate(() => window.phone.session.chat.getState() !== null)) {
-    await phone.getButton('chat.menu.open').click();
-    await phone.getButton('chat.menu.settings').click();
-  } else {
-    await phone.getButton('settings.title').click();
-  }
+  const chatMenuButton = phone.getButton('chat.menu.open');
+  const settingsButton = phone.getButton('settings.title');
+  await chatMenuButton.or(settingsButton).waitFor();
+  if (await chatMenuButton.isVisible()) await chatMenuButton.click();
+  await settingsButton.click();
   if (rowKey) await getRow(phone, rowKey).click();
 }
 
