@@ -59,7 +59,11 @@ export class SocketClient {
     const updateConnection = this.updateConnection.bind(this);
     this.reconnectTimer = new Timer(platform.clock, updateConnection);
     this.subscriptions = [
-      platform.network.subscribe(updateConnection),
+      platform.network.subscribe(({ isWifi }, previous) => {
+        // After a handover, the old connection looks alive until its ping times out.
+        if (isWifi !== previous.isWifi) this.socket.disconnect();
+        this.updateConnection();
+      }),
       platform.appState.subscribe(updateConnection),
     ];
     this.listenToSocket();

@@ -5,6 +5,7 @@ import {
   verifyFromApprovalSheet,
 } from '../support/browser/history';
 import { renderPhoto, sendFromLibrary, waitForTransfers } from '../support/browser/media';
+import { readMessageTexts } from '../support/browser/screens';
 
 test('a new phone gets the conversation and its photo from the partner', async ({
   couple: { alice, bob },
@@ -25,13 +26,11 @@ test('a new phone gets the conversation and its photo from the partner', async (
   await verifyFromApprovalSheet(alice);
   await alice.getButton('history.approve').click();
 
+  const texts = ['Where are you?', 'Wish you were here', 'Save me a spot'];
+  const expectedTexts = texts.map((text) => expect.stringContaining(text));
   for (const phone of [alice, newPhone]) {
     await expect(phone.getText('history.ended.completed')).toBeVisible();
-    await expect(phone.page.getByTestId('message')).toHaveText([
-      /Where are you/,
-      /Wish you were here/,
-      /Save me a spot/,
-    ]);
+    await expect.poll(() => readMessageTexts(phone)).toEqual(expectedTexts);
   }
   await newPhone.getButton('media.photo').click();
   await expect(newPhone.getButton('media.share')).toBeEnabled();
