@@ -14,6 +14,9 @@ APNS_URLS = {
     "sandbox": "https://api.sandbox.push.apple.com",
 }
 
+# Message pushes have their own queue, so that an APNs outage delays no sign-in e-mail.
+APNS_QUEUE = "apns"
+
 # Short enough for carriers' NAT timeouts, and long enough to let the phone's radio sleep.
 PUSH_STREAM_PING_INTERVAL_SEC: float = 180
 

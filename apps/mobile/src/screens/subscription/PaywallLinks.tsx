@@ -39,7 +39,7 @@ export function PaywallLinks({
         style={styles.link}
       >
         {isRestoring && (
-          <View aria-hidden>
+          <View aria-hidden style={[StyleSheet.absoluteFill, styles.link]}>
             <Spinner />
           </View>
         )}
@@ -47,7 +47,7 @@ export function PaywallLinks({
           variant="caption"
           weight={600}
           color={canRestore ? 'textPrimary' : 'textSecondary'}
-          style={styles.label}
+          style={isRestoring && styles.hidden}
         >
           {t('subscription.restore')}
         </Text>
@@ -69,10 +69,8 @@ const styles = StyleSheet.create({
     minWidth: sizes.touchTarget,
     maxWidth: '100%',
     minHeight: sizes.touchTarget,
-    flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: spacing.sm,
   },
-  label: { flexShrink: 1 },
+  hidden: { opacity: 0 },
 });
