@@ -13,6 +13,8 @@ import { formatPartnerTime } from './partner-time';
 
 /** Like a system navigation bar, the header grows less than the content. */
 export const HEADER_MAX_FONT_SCALE = 1.3;
+/** A middle dot and an en space, which is as wide as the gap between items. */
+const SEPARATOR = '·\u2002';
 const CLOCK_INTERVAL_MS = 10 * SECOND_MS;
 
 interface StatusItemProps {
@@ -51,7 +53,7 @@ export function PartnerStatus({ isVerified }: { isVerified: boolean }): ReactEle
   const timeZone = useStore(conversation.store, (record) => record.partnerProfile?.timeZone);
   const time = formatPartnerTime(formatTime, useNow(CLOCK_INTERVAL_MS), timeZone);
   const duration = formatDuration(timerSec * SECOND_MS);
-  const onlinePrefix = timerSec > 0 || time !== null || !isVerified ? '·  ' : '';
+  const onlinePrefix = timerSec > 0 || time !== null || !isVerified ? SEPARATOR : '';
   const fontScale = Math.min(useWindowDimensions().fontScale, HEADER_MAX_FONT_SCALE);
 
   return (

@@ -7,13 +7,11 @@ import {
   useLayoutEffect,
   useMemo,
   useRef,
-  useState,
   type ReactElement,
   type Ref,
 } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View, type NativeScrollEvent } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { EmptyState } from '../../../components';
 import { useChat } from '../../../hooks';
@@ -25,10 +23,10 @@ import { MessageRow } from './MessageRow';
 import { useIsChatVisible } from './use-is-chat-visible';
 import { useListNavigation, type ListAnchor } from './use-list-navigation';
 import { useReadTracking } from './use-read-tracking';
+import { END_THRESHOLD, useScrollPosition } from './use-scroll-position';
 import { useUnreadDivider } from './use-unread-divider';
 
-/** Thresholds are fractions of the list's height. */
-const END_THRESHOLD = 0.2;
+/** In list heights. */
 const PAGING_THRESHOLD = 1;
 const VIEWABILITY_CONFIG = { viewAreaCoveragePercentThreshold: 5, minimumViewTime: 150 };
 /** Leaves some earlier messages in view above the anchor. */
@@ -61,19 +59,16 @@ function findAnchorIndex(items: readonly ListItem[], anchor: ListAnchor): number
   return index >= 0 ? index : undefined;
 }
 
-function isNearEnd({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent): boolean {
-  const distance = contentSize.height - contentOffset.y - layoutMeasurement.height;
-  return distance <= END_THRESHOLD * layoutMeasurement.height;
-}
-
 export function MessageList({ ref, onReply, onOpenOptions }: MessageListProps): ReactElement {
   const { t } = useTranslation();
   const { timeline } = useChat();
   const { isLoaded, messages, hasOlder, hasNewer, unreadCount } = useStore(timeline.store);
   const listRef = useRef<FlashListRef<ListItem>>(null);
-  const isAnimated = !useReducedMotion();
   const isChatVisible = useIsChatVisible();
-  const [isAtEnd, setIsAtEnd] = useState(true);
+  const { isAtEnd, listHandlers, handleContainerLayout } = useScrollPosition(
+    listRef,
+    messages.length,
+  );
   const isAtLatest = isAtEnd && !hasNewer;
   const { dividerSortKey, clearDivider } = useUnreadDivider(isChatVisible && isAtLatest);
   const { anchor, listKey, highlightedId, showMessage, showLatest } = useListNavigation(listRef);
@@ -97,7 +92,7 @@ export function MessageList({ ref, onReply, onOpenOptions }: MessageListProps): 
     showMessage,
     showSentMessage(): void {
       clearDivider();
-      showLatest();
+      if (!isAtLatest) showLatest();
     },
   }));
 
@@ -123,7 +118,7 @@ export function MessageList({ ref, onReply, onOpenOptions }: MessageListProps): 
   }
   const initialIndex = findAnchorIndex(items, anchor);
   return (
-    <View style={styles.container}>
+    <View onLayout={handleContainerLayout} style={styles.container}>
       <FlashList
         key={listKey}
         ref={listRef}
@@ -137,13 +132,14 @@ export function MessageList({ ref, onReply, onOpenOptions }: MessageListProps): 
         maintainVisibleContentPosition={{
           startRenderingFromBottom: true,
           autoscrollToBottomThreshold: hasNewer ? undefined : END_THRESHOLD,
-          animateAutoScrollToBottom: isAnimated,
+          // The list stops following when another message arrives during an animated scroll.
+          animateAutoScrollToBottom: false,
         }}
         onStartReached={hasOlder ? () => logRejection('loadOlder', timeline.loadOlder()) : null}
         onStartReachedThreshold={PAGING_THRESHOLD}
         onEndReached={hasNewer ? () => logRejection('loadNewer', timeline.loadNewer()) : null}
         onEndReachedThreshold={PAGING_THRESHOLD}
-        onScroll={({ nativeEvent }) => setIsAtEnd(isNearEnd(nativeEvent))}
+        {...listHandlers}
         viewabilityConfig={VIEWABILITY_CONFIG}
         onViewableItemsChanged={handleViewableItemsChanged}
         keyboardDismissMode="interactive"

@@ -15,7 +15,7 @@ export type ListAnchor = { type: 'unread' } | { type: 'latest' } | { type: 'mess
 
 interface ListNavigation {
   anchor: ListAnchor;
-  /** Changes with `anchor`. A jump out of the window remounts the list at its target. */
+  /** Changes with `anchor`. A long jump remounts the list at its target. */
   listKey: number;
   highlightedId: string | null;
   showMessage: (messageId: string) => void;
@@ -68,12 +68,8 @@ export function useListNavigation<Item>(
   );
 
   function showLatest(): void {
-    if (timeline.store.getState().hasNewer) {
-      setRequestedAnchor({ type: 'latest' });
-      logRejection('showLatest', timeline.showLatest());
-    } else {
-      listRef.current?.scrollToEnd({ animated });
-    }
+    setRequestedAnchor({ type: 'latest' });
+    if (timeline.store.getState().hasNewer) logRejection('showLatest', timeline.showLatest());
   }
 
   return { anchor, listKey, highlightedId, showMessage, showLatest };
