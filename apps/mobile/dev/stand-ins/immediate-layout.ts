@@ -1,5 +1,4 @@
 import { createStore } from 'zustand/vanilla';
-
 import type { Layout, LayoutDirection } from '../../src/platform/layout';
 
 /** Changes direction at once, where a phone needs a restart. */

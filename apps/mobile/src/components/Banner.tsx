@@ -3,7 +3,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { createThemedStyles, iconSizes, sizes, spacing } from '../theme';
+import { createThemedStyles, iconSizes, MAX_BAR_TEXT_SCALE, sizes, spacing } from '../theme';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -42,18 +42,33 @@ export function Banner({
     >
       <Icon icon={icon} size={isStatus ? iconSizes.sm : iconSizes.md} color={ICON_COLORS[tone]} />
       <View style={isStatus ? styles.statusText : styles.text}>
-        <Text variant="secondary" color={isStatus ? 'background' : 'textPrimary'}>
+        <Text
+          maxFontSizeMultiplier={MAX_BAR_TEXT_SCALE}
+          variant="secondary"
+          color={isStatus ? 'background' : 'textPrimary'}
+        >
           {text}
         </Text>
         {detail !== undefined && (
-          <Text variant="caption" color="textSecondary" isTabular>
+          <Text
+            maxFontSizeMultiplier={MAX_BAR_TEXT_SCALE}
+            variant="caption"
+            color="textSecondary"
+            isTabular
+          >
             {detail}
           </Text>
         )}
       </View>
       {action && (
         <Touchable onPress={() => action.onPress()} style={styles.action}>
-          <Text variant="secondary" weight={600} color="textAccent" isCentered>
+          <Text
+            maxFontSizeMultiplier={MAX_BAR_TEXT_SCALE}
+            variant="secondary"
+            weight={600}
+            color="textAccent"
+            isCentered
+          >
             {action.label}
           </Text>
         </Touchable>

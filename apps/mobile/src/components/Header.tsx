@@ -4,7 +4,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { createThemedStyles, sizes, spacing } from '../theme';
+import { createThemedStyles, MAX_BAR_TEXT_SCALE, sizes, spacing } from '../theme';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -44,7 +44,12 @@ export function Header({
       )}
       <View style={[styles.title, leading === 'none' && styles.indentedTitle]}>
         {title !== undefined && (
-          <Text role="heading" variant="header" numberOfLines={2}>
+          <Text
+            role="heading"
+            variant="header"
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_BAR_TEXT_SCALE}
+          >
             {title}
           </Text>
         )}

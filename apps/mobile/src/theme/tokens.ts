@@ -100,6 +100,9 @@ export interface TypeStyle {
   maxScale?: number;
 }
 
+/** Caps the system text scale in bars that do not scroll, so that they leave room for content. */
+export const MAX_BAR_TEXT_SCALE = 1.35;
+
 export const typeScale = {
   wordmark: { fontSize: 56, lineHeight: 64, weight: 700, tracking: -0.04, maxScale: 1 },
   headline: { fontSize: 32, lineHeight: 36, weight: 700, tracking: -0.03, maxScale: 1.4 },

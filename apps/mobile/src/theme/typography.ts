@@ -25,9 +25,11 @@ export function getTextStyle(
 ): TextStyle {
   const { fontSize, lineHeight, tracking = 0, isUppercase }: TypeStyle = typeScale[variant];
   if (!isLatin) {
+    // Without capitals, the overline size is too small to read.
+    const systemFontSize = isUppercase ? typeScale.caption.fontSize : fontSize;
     return {
-      fontSize,
-      lineHeight: Math.max(lineHeight, Math.round(fontSize * MIN_SYSTEM_LINE_HEIGHT_RATIO)),
+      fontSize: systemFontSize,
+      lineHeight: Math.max(lineHeight, Math.round(systemFontSize * MIN_SYSTEM_LINE_HEIGHT_RATIO)),
       fontWeight: weight,
     };
   }

@@ -7,9 +7,6 @@ import { useIsShortScreen, useLeftToRightRow } from '../../hooks';
 import { createThemedStyles, radii, spacing, useTheme } from '../../theme';
 import { encodeSafetyQr } from './safety-qr';
 
-/** Four groups must fit on a line at any text size, so that both phones show the same grid. */
-const MAX_DIGIT_SCALE = 1.15;
-
 export function SafetyCodeCard({ safetyCode }: { safetyCode: string[] }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -40,7 +37,6 @@ export function SafetyCodeCard({ safetyCode }: { safetyCode: string[] }): ReactE
             isLatin
             isCentered
             isTabular
-            maxFontSizeMultiplier={MAX_DIGIT_SCALE}
             style={styles.group}
           >
             {group}
@@ -55,5 +51,6 @@ const useStyles = createThemedStyles((colors) => ({
   qrCode: { padding: spacing.xl, borderRadius: radii.sheet, backgroundColor: colors.textPrimary },
   smallQrCode: { padding: spacing.md },
   groups: { width: '100%', maxWidth: 312, flexWrap: 'wrap', rowGap: spacing.xs },
-  group: { width: '25%' },
+  // Four groups on a line. Larger text wraps between groups, never within one.
+  group: { minWidth: '25%', flexGrow: 1, paddingHorizontal: spacing.xs },
 }));
