@@ -119,10 +119,13 @@ class ConnectionHandlers:
             async with connection.account.presence_lock:
                 if connection.account.sid != connection.sid:
                     return
-                is_online = await run_in_thread(presence.is_online, partner_id)
-                emit = self._registry.emit_to_account
-                await emit(connection.account_id, "presence", {"online": is_online})
-                if is_online:
-                    await emit(partner_id, "presence", {"online": True})
+                await self._registry.emit_to_account(partner_id, "presence", {"online": True})
+            # Read again after each emit, which may have overtaken the partner's own newer event.
+            reported = None
+            while (online := await run_in_thread(presence.is_online, partner_id)) != reported:
+                await self._registry.emit_to_account(
+                    connection.account_id, "presence", {"online": online}
+                )
+                reported = online
         except OUTAGE_ERRORS as error:
             logger.warning("Could not exchange presence: %r", error)
