@@ -59,6 +59,11 @@ services:
     <<: *django
     command: celery -A config worker --queues rings --pool threads --concurrency 8
 
+  # An APNs outage delays no e-mail and no Android push.
+  apns-worker:
+    <<: *django
+    command: celery -A config worker --queues apns --pool threads --concurrency 32
+
   beat:
     <<: *django
     command: celery -A config beat --schedule /tmp/celerybeat-schedule
@@ -74,7 +79,7 @@ services:
   postgres:
     <<: *service
     image: postgres:17
-    # 16 API processes and two workers, each with a pool of 10, and room for maintenance. The log
+    # 16 API processes and three workers, each with a pool of 10, and room for maintenance. The log
     # options keep the values of a failed statement, such as an e-mail address, out of the log.
     command: >-
       postgres -c max_connections=200 -c log_error_verbosity=terse -c log_min_error_statement=panic

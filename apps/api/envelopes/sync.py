@@ -2,7 +2,7 @@ from itertools import accumulate
 from uuid import UUID
 
 from django.db import transaction
-from django.db.models import F, Field, Func, Q, QuerySet
+from django.db.models import BigIntegerField, F, Field, Func, Q, QuerySet, Value
 from django.db.models.functions import Length
 from django.utils import timezone
 
@@ -29,6 +29,10 @@ class Row(Func):
     output_field = Field()
 
 
+def build_row_value(position: Position) -> Row:
+    return Row(*(Value(number, BigIntegerField()) for number in position))
+
+
 def get_position(cursor: Cursor | None) -> Position:
     return (cursor.sender_key_id, cursor.sequence_number) if cursor else (0, 0)
 
@@ -50,7 +54,7 @@ def sync_envelopes(session_id: UUID, request: SyncRequest) -> SyncResponse:
             Q(delete_at=None) | Q(delete_at__gt=timezone.now()),
             # A send that raced a key change can leave an envelope that is addressed to the old key.
             Q(recipient_key_id=recipient.key_id),
-            position__gt=Row(*max(cursor, get_position(request.page_after))),
+            position__gt=build_row_value(max(cursor, get_position(request.page_after))),
         ).order_by(*POSITION_FIELDS)
     )
     return SyncResponse(
@@ -66,7 +70,9 @@ def advance_cursor(
     previous = sender.values_list("partner_cursor_key_id", "partner_cursor_sequence_number").first()
     if previous is None or cursor <= previous:
         return
-    passed = incoming.filter(Q(position__gt=Row(*previous), position__lte=Row(*cursor)))
+    passed = incoming.filter(
+        Q(position__gt=build_row_value(previous), position__lte=build_row_value(cursor))
+    )
     with transaction.atomic():
         sender.update(partner_cursor_key_id=cursor[0], partner_cursor_sequence_number=cursor[1])
         passed.exclude(kind=EnvelopeKind.MESSAGE).delete()

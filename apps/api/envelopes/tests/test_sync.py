@@ -84,3 +84,7 @@ def test_server_time_is_the_server_clock(connect, bob, pair, clock):
     clock.move_to("2040-01-02T03:04:05Z", tick=False)
 
     assert recipient.sync(pair)["serverTime"] == "2040-01-02T03:04:05.000Z"
+
+
+def test_cursor_may_exceed_a_signed_32_bit_integer(connect, bob, pair):
+    assert connect(bob).sync(pair, build_cursor(2**32 - 1, 2**32 - 1))["envelopes"] == []
