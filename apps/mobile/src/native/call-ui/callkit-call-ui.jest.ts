@@ -168,6 +168,12 @@ describe('an outgoing call', () => {
     expect(callKeep.reportEndCallWithUUID).toHaveBeenCalledWith(callId, END_REASON.failed);
   });
 
+  it('cannot be started once it has ended', async () => {
+    callUi.endCall(callId, 'local');
+
+    await expect(callUi.startOutgoingCall(CALL)).rejects.toThrow('already ended');
+  });
+
   it('uses the speaker that was chosen before the session became active', () => {
     callUi.setSpeakerEnabled(callId, true);
 

@@ -76,6 +76,9 @@ export class CallKitCallUi implements CallUi, CallKeepListener {
   }
 
   startOutgoingCall(systemCall: SystemCall): Promise<void> {
+    if (this.endedCallIds.has(systemCall.callId)) {
+      return Promise.reject(new Error('callId names a call that has already ended'));
+    }
     const { callId, kind, displayName } = this.trackCall(systemCall, 'outgoing');
     CallKeep.startCall(callId, CALL_HANDLE, displayName, 'generic', kind === 'video');
     return Promise.resolve();
