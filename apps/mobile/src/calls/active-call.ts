@@ -83,6 +83,7 @@ export class ActiveCall {
         await callUi.startOutgoingCall(this.getSystemCall());
       } else {
         await callUi.showIncomingCall(this.getSystemCall());
+        this.throwIfEnded();
         await callUi.answerCall(this.state.id);
       }
       this.connectPeer(iceServers, await this.startMedia());
@@ -144,10 +145,7 @@ export class ActiveCall {
 
   async applySystemEvent(event: CallUiEvent): Promise<void> {
     if (event.type === 'end') this.hangUp();
-    // The system echoes each change that the app makes.
-    if (event.type === 'mute' && event.isMuted !== this.media.store.getState().isMuted) {
-      this.media.setMuted(event.isMuted);
-    }
+    if (event.type === 'mute') this.media.setMuted(event.isMuted);
     if (event.type === 'answer') {
       await this.answerCall();
       // The system has stopped ringing, so the call cannot wait for the microphone permission.

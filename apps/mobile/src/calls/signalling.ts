@@ -43,7 +43,7 @@ export class Signalling {
   readonly stop: Unsubscribe;
 
   private readonly listeners = new Map<string, (signal: Signal) => void>();
-  private readonly outgoingSignals: AddressedSignal[] = [];
+  private pendingBatch: AddressedSignal[] | null = null;
   private bufferedSignals: AddressedSignal[] = [];
 
   constructor(
@@ -76,13 +76,21 @@ export class Signalling {
 
   /** Candidates come in bursts, so the signals that wait for a transaction share it. */
   private sendSignal(outgoing: AddressedSignal): void {
-    this.outgoingSignals.push(outgoing);
-    if (this.outgoingSignals.length > 1) return;
+    if (this.pendingBatch) {
+      this.pendingBatch.push(outgoing);
+      return;
+    }
+    const batch = [outgoing];
+    const closeBatch = (): void => {
+      if (this.pendingBatch === batch) this.pendingBatch = null;
+    };
+    this.pendingBatch = batch;
     const enqueued = this.conversation.runTransaction(async (transaction) => {
-      for (const { callId, signal } of this.outgoingSignals.splice(0)) {
+      closeBatch();
+      for (const { callId, signal } of batch) {
         await enqueuePayload(transaction, { type: 'callSignal', callId, signal });
       }
     });
-    logRejection('sendCallSignal', enqueued);
+    logRejection('sendCallSignal', enqueued.finally(closeBatch));
   }
 }

@@ -5,15 +5,18 @@ import PhoneOff from 'lucide-react-native/icons/phone-off';
 import Video from 'lucide-react-native/icons/video';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import type { ActiveCall } from '../../calls/active-call';
 import { canRedial } from '../../calls/call-state';
-import { useChat } from '../../hooks';
+import { useChat, useServices } from '../../hooks';
 import { spacing } from '../../theme';
 import { CallControl } from './CallControl';
+
+/** New controls ignore taps that were meant for the keyboard or for the previous controls. */
+const INPUT_DELAY_MS = 400;
 
 interface ControlsProps {
   call: ActiveCall;
@@ -21,11 +24,17 @@ interface ControlsProps {
 
 export function CallControls({ call }: ControlsProps): ReactElement {
   const { phase } = useStore(call.store);
+  if (phase === 'incoming') return <IncomingControls call={call} />;
+  return phase === 'ended' ? <EndedControls call={call} /> : <InCallControls call={call} />;
+}
+
+function ControlRow({ children }: { children: ReactNode }): ReactElement {
+  const { clock } = useServices().platform;
+  const [isInteractive, setIsInteractive] = useState(false);
+  useEffect(() => clock.setTimer(() => setIsInteractive(true), INPUT_DELAY_MS), [clock]);
   return (
-    <View style={styles.row}>
-      {phase === 'incoming' && <IncomingControls call={call} />}
-      {phase === 'ended' && <EndedControls call={call} />}
-      {phase !== 'incoming' && phase !== 'ended' && <InCallControls call={call} />}
+    <View pointerEvents={isInteractive ? 'auto' : 'box-only'} style={styles.row}>
+      {children}
     </View>
   );
 }
@@ -34,7 +43,7 @@ function IncomingControls({ call }: ControlsProps): ReactElement {
   const { t } = useTranslation();
   const isVideo = call.state.kind === 'video';
   return (
-    <>
+    <ControlRow>
       <CallControl
         icon={PhoneOff}
         label={t('calls.decline')}
@@ -55,7 +64,7 @@ function IncomingControls({ call }: ControlsProps): ReactElement {
         variant="accept"
         onPress={() => call.answerCall()}
       />
-    </>
+    </ControlRow>
   );
 }
 
@@ -64,7 +73,7 @@ function InCallControls({ call }: ControlsProps): ReactElement {
   const { media } = call;
   const { isMuted, isSpeakerOn, isCameraOn } = useStore(media.store);
   return (
-    <>
+    <ControlRow>
       <CallControl
         icon={isMuted ? MicOff : Mic}
         label={t(isMuted ? 'calls.muted' : 'calls.mute')}
@@ -89,7 +98,7 @@ function InCallControls({ call }: ControlsProps): ReactElement {
         variant="end"
         onPress={() => call.hangUp()}
       />
-    </>
+    </ControlRow>
   );
 }
 
@@ -99,7 +108,7 @@ function EndedControls({ call }: ControlsProps): ReactElement {
   const { calls } = useChat();
   const { kind } = call.state;
   return (
-    <>
+    <ControlRow>
       {canRedial(call.state) && (
         <CallControl
           icon={kind === 'video' ? Video : Phone}
@@ -114,7 +123,7 @@ function EndedControls({ call }: ControlsProps): ReactElement {
         variant="neutral"
         onPress={() => calls.dismissCall()}
       />
-    </>
+    </ControlRow>
   );
 }
 

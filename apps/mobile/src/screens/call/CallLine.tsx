@@ -10,6 +10,7 @@ import type { Message, SystemEvent } from '../../database/message';
 import { useChat, useFormatters } from '../../hooks';
 import { SECOND_MS } from '../../utils/time';
 import { SystemLine } from '../chat/list/SystemLine';
+import { useHasEnded } from '../chat/use-has-ended';
 
 type CallSummary = Extract<SystemEvent, { type: 'call' }>;
 
@@ -18,12 +19,12 @@ interface CallLineProps {
   event: CallSummary;
 }
 
-function getTextKey({ kind, outcome, durationSec }: CallSummary, fromMe: boolean): ParseKeys {
+function getTextKey({ kind, outcome, durationSec }: CallSummary, canCallBack: boolean): ParseKeys {
   switch (outcome) {
     case 'answered':
       return kind === 'video' ? 'calls.line.video' : 'calls.line.voice';
     case 'missed':
-      if (fromMe) return 'calls.line.unanswered';
+      if (!canCallBack) return 'calls.line.unanswered';
       return kind === 'video' ? 'calls.line.missedVideo' : 'calls.line.missedVoice';
     case 'declined':
       return 'calls.line.declined';
@@ -43,16 +44,17 @@ export function CallLine({ message, event }: CallLineProps): ReactElement {
   const { t } = useTranslation();
   const { formatTime, formatDuration } = useFormatters();
   const { calls } = useChat();
-  const isMissed = event.outcome === 'missed' && !message.fromMe;
+  const hasPartnerLeft = useHasEnded();
+  const canCallBack = event.outcome === 'missed' && !message.fromMe && !hasPartnerLeft;
   return (
     <SystemLine
       icon={getIcon(event, message.fromMe)}
-      text={t(getTextKey(event, message.fromMe), {
+      text={t(getTextKey(event, canCallBack), {
         time: formatTime(message.sentAt),
         duration: formatDuration(event.durationSec * SECOND_MS),
       })}
-      color={isMissed ? 'textAccent' : 'textSecondary'}
-      onPress={isMissed ? () => void calls.startCall(event.kind) : undefined}
+      color={canCallBack ? 'textAccent' : 'textSecondary'}
+      onPress={canCallBack ? () => void calls.startCall(event.kind) : undefined}
     />
   );
 }

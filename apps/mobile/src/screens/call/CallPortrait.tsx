@@ -24,8 +24,14 @@ function getRingShape(avatarSize: number, offset: number): ViewStyle {
   return { inset: -offset, borderRadius: avatarSize * AVATAR_RADIUS_RATIO + offset };
 }
 
+interface CallPortraitProps {
+  state: CallState;
+  /** The self-view would cover part of the overline, which is then left out. */
+  hasSelfView: boolean;
+}
+
 /** Stands in for the partner's video: their avatar, their name and the call's status. */
-export function CallPortrait({ state }: { state: CallState }): ReactElement {
+export function CallPortrait({ state, hasSelfView }: CallPortraitProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { name, photo } = usePartner();
@@ -42,9 +48,11 @@ export function CallPortrait({ state }: { state: CallState }): ReactElement {
 
   return (
     <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-      <Text variant="overline" color={hasEnded ? 'textSecondary' : 'textAccent'} isCentered>
-        {t(state.phase === 'connected' ? 'calls.encryptedConnected' : 'calls.encrypted')}
-      </Text>
+      {!hasSelfView && (
+        <Text variant="overline" color={hasEnded ? 'textSecondary' : 'textAccent'} isCentered>
+          {t(state.phase === 'connected' ? 'calls.encryptedConnected' : 'calls.encrypted')}
+        </Text>
+      )}
       <View style={styles.avatar}>
         <Animated.View style={[styles.ring, getRingShape(avatarSize, RING_GAP * 2), pulseStyle]} />
         <View

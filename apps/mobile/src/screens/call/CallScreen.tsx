@@ -77,7 +77,7 @@ export function CallScreen({ call, canMinimize }: CallScreenProps): ReactElement
           </View>
         </View>
         <View style={styles.stage}>
-          {!mainVideo && <CallPortrait state={state} />}
+          {!mainVideo && <CallPortrait state={state} hasSelfView={ownVideo !== null} />}
           {hasConnected && partnerMedia.isMuted && <PartnerMutedBadge name={name} />}
           {hasConnected && <SelfView video={ownVideo} />}
         </View>
