@@ -65,6 +65,7 @@ test('in a call', async ({ couple: { alice, bob }, advanceClocks }) => {
   await expectMediaToArrive([alice], ['video']);
   await bob.capture('video-partner-camera-off');
   await alice.getByRole('switch', 'calls.camera').click();
+  await expect(bob.page.getByTestId('main-video')).toBeVisible();
   await expectMediaToArrive([bob], ['video']);
   await bob.capture('video-connected');
 
@@ -79,6 +80,7 @@ test('statuses and endings', async ({ couple: { alice } }) => {
   await expect(alice.getText('calls.status.ringing')).toBeVisible();
   const call = await alice.page.evaluateHandle(() => window.phone.chat.calls.store.getState().call);
   await alice.getButton('calls.end').click();
+  await expect(alice.page.getByTestId('system-line')).toBeVisible();
   await alice.page.evaluate(() => (window.phone.chat.calls.dismissCall = () => undefined));
 
   for (const [name, state] of Object.entries(TRANSIENT_STATES)) {
