@@ -1,5 +1,10 @@
 import { expect, test } from '../support/browser';
-import { getRow, openProfile, openSettings, setAuthenticationResult } from '../support/browser/settings';
+import {
+  getRow,
+  openProfile,
+  openSettings,
+  setAuthenticationResult,
+} from '../support/browser/settings';
 
 test('list and sheets', async ({ couple: { alice } }) => {
   await openSettings(alice);
