@@ -36,6 +36,7 @@ test('conversation', async ({ couple: { alice, bob } }) => {
 
   await sendFromComposer(alice, 'The surprise is on Saturday');
   await openMessageSheet(alice, 'The surprise is on Saturday');
+  await expect(alice.page.getByTestId('action-unsend')).toContainText(/\d:\d\d/);
   await alice.capture('message-sheet');
   await alice.getButton('chat.reactions.more').click();
   await expect(alice.getText('chat.emoji.smileys')).toBeVisible();
@@ -80,6 +81,9 @@ test('message states', async ({ couple: { alice, bob } }) => {
   await sendFromComposer(alice, 'In the tunnel, one sec');
   await expect(getMessage(alice, 'In the tunnel')).toBeInViewport();
   await alice.capture('offline');
+
+  await alice.page.evaluate(() => window.phone.chat.delivery.sender.unsendRefused.emit());
+  await alice.capture('unsend-refused');
 });
 
 test('unread messages', async ({ couple: { alice } }) => {

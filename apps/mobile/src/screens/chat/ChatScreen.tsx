@@ -14,8 +14,8 @@ import { MessageList, type MessageListHandle } from './list/MessageList';
 import { PartnerLeftFooter } from './PartnerLeftFooter';
 import { MessageSheets, type MessageSheetName } from './sheet/MessageSheets';
 import { UnsendRefusedSheet } from './UnsendRefusedSheet';
-import { useNewMessageAnnouncements } from './use-new-message-announcements';
 import { useHasEnded } from './use-has-ended';
+import { useNewMessageAnnouncements } from './use-new-message-announcements';
 import { useTrackedMessage } from './use-tracked-message';
 
 export function ChatScreen({ route, navigation }: ScreenProps<'Chat'>): ReactElement {

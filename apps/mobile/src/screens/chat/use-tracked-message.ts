@@ -14,15 +14,16 @@ export function useTrackedMessage(): [Message | null, (message: Message | null) 
   const messageId = message?.id;
 
   useEffect(() => {
+    if (!messageId) return;
     async function reloadMessage(id: string): Promise<void> {
       const [stored] = await loadMessages(conversation.database, [id]);
       const reloaded = stored && stored.state !== 'unsent' ? stored : null;
       setMessage((current) => (current?.id === id ? reloaded : current));
     }
+    // A gesture can hand over a message that changed while the finger was down.
+    logRejection('reloadMessage', reloadMessage(messageId));
     return conversation.messagesChanged.subscribe((changedIds) => {
-      if (messageId && changedIds.has(messageId)) {
-        logRejection('reloadMessage', reloadMessage(messageId));
-      }
+      if (changedIds.has(messageId)) logRejection('reloadMessage', reloadMessage(messageId));
     });
   }, [conversation, messageId]);
 

@@ -71,7 +71,7 @@ export function Composer({ onCloseReply, ...options }: ComposerProps): ReactElem
           )}
         </View>
       )}
-      <View style={styles.row}>
+      <View style={[styles.row, !editTarget && styles.rowWithButtons]}>
         {!editTarget && <AttachmentButtons replyToId={replyToId} onSent={onSent} />}
         <TextInput
           ref={inputRef}
@@ -118,12 +118,8 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: spacing.lg,
   },
   errorText: { flex: 1 },
-  row: {
-    flexDirection: 'row',
-    alignItems: 'flex-end',
-    padding: spacing.sm,
-    paddingStart: spacing.xs,
-  },
+  row: { flexDirection: 'row', alignItems: 'flex-end', padding: spacing.sm },
+  rowWithButtons: { paddingStart: spacing.xs },
   input: {
     flex: 1,
     minHeight: sizes.touchTarget,
