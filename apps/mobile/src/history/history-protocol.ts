@@ -96,16 +96,20 @@ export async function applyHistoryPayload(
   payload: HistoryPayload,
 ): Promise<void> {
   switch (payload.type) {
-    case 'historyRequest':
-      return transaction.updateRecord({
+    case 'historyRequest': {
+      transaction.updateRecord({
         historyExport: { status: 'requested', transferId: payload.transferId },
       });
+      return;
+    }
     case 'historyApproval':
       return applyApproval(transaction, payload);
     case 'historyPull':
       return applyPull(transaction, payload);
-    case 'historyBatch':
-      return applyBatch(transaction, payload);
+    case 'historyBatch': {
+      applyBatch(transaction, payload);
+      return;
+    }
     case 'historyEnd':
       return applyEnd(transaction, payload);
   }
