@@ -15,7 +15,7 @@ from push.stream_events import publish_events
 
 @shared_task
 def send_message_pushes(account_ids: list[str]) -> None:
-    dispatch_pushes(account_ids, build_message_push, settings.CELERY_TASK_DEFAULT_QUEUE)
+    dispatch_pushes(account_ids, build_message_push, settings.APNS_QUEUE)
 
 
 @shared_task

@@ -77,7 +77,7 @@ def test_rings_and_messages_use_separate_queues(bob):
         announce_message(bob)
         start_ring(bob)
 
-    assert [call.kwargs["queue"] for call in apply_async.call_args_list] == ["default", "rings"]
+    assert [call.kwargs["queue"] for call in apply_async.call_args_list] == ["apns", "rings"]
 
 
 def test_expired_ring_is_not_sent(bob, apns):

@@ -28,7 +28,7 @@ test('after "Not now", only Settings offers notifications', async ({ createPhone
   const alice = await createUnaskedPhone(createPhone);
   await alice.getButton('common.notNow').click();
   await alice.launch();
-  await alice.page.evaluate(() => window.phone.waitForPartner());
+  await expect(alice.getButton('chat.menu.open')).toBeVisible();
 
   await openSettings(alice);
   await alice.getButton('notifications.turnOn').click();

@@ -11,7 +11,7 @@ test('permission', async ({ createPhone }) => {
   await openSettings(alice);
   await alice.capture('settings-banner');
 
-  await getRow(alice, 'settings.howItWorks.title').scrollIntoViewIfNeeded();
+  await getRow(alice, 'notifications.fullScreenCalls.title').scrollIntoViewIfNeeded();
   await alice.capture('android-rows');
 });
 

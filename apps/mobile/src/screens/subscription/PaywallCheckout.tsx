@@ -42,8 +42,8 @@ export function PaywallCheckout({ startRequestedCall }: PaywallCheckoutProps): R
 
   return (
     <>
-      {canPurchase && <ErrorText text={outcomeText} />}
       <OfferCard offer={offer} waitingText={isWaiting ? outcomeText : null} />
+      {canPurchase && <ErrorText text={outcomeText} />}
       {renderMainAction()}
       <View>
         <Text variant="caption" color="textSecondary" isCentered>
