@@ -1,8 +1,8 @@
 import { test as baseTest, expect } from '@playwright/test';
 import { createTestLogin } from '../../../dev/test-logins';
 import { TestServer } from '../test-server';
-import { VITE_CONFIG_PATH } from './build-preview';
 import { readScreenVariant } from './screen-variant';
+import { servePreview } from './serve-preview';
 import { TestPhone } from './test-phone';
 
 export { expect, type TestPhone };
@@ -34,14 +34,8 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
 
   previewUrl: [
     async ({ server }, provide) => {
-      const { preview } = await import('vite');
-      process.env.API_PORT = String(server.port);
-      const previewServer = await preview({
-        configFile: VITE_CONFIG_PATH,
-        logLevel: 'silent',
-        preview: { host: '127.0.0.1', port: 0 },
-      });
-      await provide(String(previewServer.resolvedUrls?.local[0]));
+      const previewServer = await servePreview(server.port);
+      await provide(previewServer.url);
       await previewServer.close();
     },
     { scope: 'worker' },
