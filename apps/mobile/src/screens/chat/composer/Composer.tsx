@@ -113,11 +113,13 @@ const useStyles = createThemedStyles((colors) => ({
   error: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.md,
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    columnGap: spacing.md,
     paddingTop: spacing.md,
     paddingHorizontal: spacing.lg,
   },
-  errorText: { flex: 1 },
+  errorText: { flexGrow: 1, flexBasis: '70%' },
   row: { flexDirection: 'row', alignItems: 'flex-end', padding: spacing.sm },
   rowWithButtons: { paddingStart: spacing.xs },
   input: {

@@ -3,11 +3,11 @@ import Globe from 'lucide-react-native/icons/globe';
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { Icon, Text } from '../../../components';
 import { useChat, useFormatters, useNow, useSession, usePartner } from '../../../hooks';
-import { iconSizes, spacing, typeScale, type ColorName } from '../../../theme';
+import { iconSizes, spacing, type ColorName } from '../../../theme';
 import { SECOND_MS } from '../../../utils/time';
 import { formatPartnerTime } from './partner-time';
 
@@ -15,6 +15,7 @@ import { formatPartnerTime } from './partner-time';
 export const HEADER_MAX_FONT_SCALE = 1.3;
 /** A middle dot and an en space, which is as wide as the gap between items. */
 const SEPARATOR = '·\u2002';
+const NO_BREAK_SPACE = '\u00A0';
 const CLOCK_INTERVAL_MS = 10 * SECOND_MS;
 
 interface StatusItemProps {
@@ -54,31 +55,33 @@ export function PartnerStatus({ isVerified }: { isVerified: boolean }): ReactEle
   const time = formatPartnerTime(formatTime, useNow(CLOCK_INTERVAL_MS), timeZone);
   const duration = formatDuration(timerSec * SECOND_MS);
   const onlinePrefix = timerSec > 0 || time !== null || !isVerified ? SEPARATOR : '';
-  const fontScale = Math.min(useWindowDimensions().fontScale, HEADER_MAX_FONT_SCALE);
 
   return (
-    <View
-      testID="chat-status"
-      style={[styles.line, { maxHeight: typeScale.caption.lineHeight * fontScale }]}
-    >
-      {isTyping ? (
-        <StatusItem text={t('chat.typing')} color="textAccent" />
-      ) : (
-        <>
-          {timerSec > 0 && (
-            <StatusItem
-              icon={Timer}
-              text={duration}
-              label={t('chat.disappearsAfter', { duration })}
-            />
-          )}
-          {time !== null && (
-            <StatusItem icon={Globe} text={time} label={t('chat.localTime', { time, name })} />
-          )}
-          {!isVerified && <StatusItem text={t('chat.notVerified')} />}
-          {isOnline && <StatusItem text={`${onlinePrefix}${t('chat.online')}`} />}
-        </>
-      )}
+    <View>
+      {/* A blank line sets the height, at any text size. */}
+      <Text aria-hidden variant="caption" maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}>
+        {NO_BREAK_SPACE}
+      </Text>
+      <View testID="chat-status" style={[StyleSheet.absoluteFill, styles.line]}>
+        {isTyping ? (
+          <StatusItem text={t('chat.typing')} color="textAccent" />
+        ) : (
+          <>
+            {timerSec > 0 && (
+              <StatusItem
+                icon={Timer}
+                text={duration}
+                label={t('chat.disappearsAfter', { duration })}
+              />
+            )}
+            {time !== null && (
+              <StatusItem icon={Globe} text={time} label={t('chat.localTime', { time, name })} />
+            )}
+            {!isVerified && <StatusItem text={t('chat.notVerified')} />}
+            {isOnline && <StatusItem text={`${onlinePrefix}${t('chat.online')}`} />}
+          </>
+        )}
+      </View>
     </View>
   );
 }
