@@ -85,7 +85,10 @@ export class CallService {
     } catch (error) {
       // A call from the partner is ignored while this one is starting.
       this.refreshTask.requestRun();
-      if (!hasErrorCode(error, 'subscription_required')) { logError('placeCall', error); return; }
+      if (!hasErrorCode(error, 'subscription_required')) {
+        logError('placeCall', error);
+        return;
+      }
       this.dismissCall();
       await this.options.subscription.refresh();
       this.subscriptionRequired.emit(kind);
@@ -176,7 +179,10 @@ export class CallService {
     const openCall = this.findOpenCall();
     const serverCall = await api.fetchCurrentCall();
     // The response may be older than whatever changed the open call meanwhile.
-    if (this.findOpenCall() !== openCall) { this.refreshTask.requestRun(); return; }
+    if (this.findOpenCall() !== openCall) {
+      this.refreshTask.requestRun();
+      return;
+    }
 
     for (const id of ringIds) if (id !== serverCall?.id) this.stopSystemRing(id);
     if (serverCall) this.applyServerCall(serverCall);
@@ -214,7 +220,8 @@ export class CallService {
     const isFromKilledProcess = status === 'answered' || callerId === conversation.accountId;
     if (isFromKilledProcess || !this.checkPartnerKey()) {
       this.stopSystemRing(id);
-      api.reportEnd(id, 'failed'); return;
+      api.reportEnd(id, 'failed');
+      return;
     }
     const events = this.takeDeferredEvents(id);
     const call = this.openCall(createCallState(id, kind, 'callee'));

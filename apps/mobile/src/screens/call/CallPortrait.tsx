@@ -73,7 +73,8 @@ const useStyles = createThemedStyles((colors) => ({
     flexGrow: 1,
     justifyContent: 'center',
     paddingHorizontal: spacing.xl,
-    paddingBottom: spacing.lg,
+    // Leaves room for PartnerMutedBadge.
+    paddingBottom: spacing.xxl,
   },
   avatar: {
     alignSelf: 'center',

@@ -11,7 +11,7 @@ export function PartnerMutedBadge({ name }: { name: string }): ReactElement {
   return (
     <View style={styles.badge}>
       <Icon icon={MicOff} size={iconSizes.sm} />
-      <Text variant="caption" numberOfLines={1} style={styles.text}>
+      <Text variant="caption" numberOfLines={1} maxFontSizeMultiplier={1.3} style={styles.text}>
         {t('calls.partnerMuted', { name })}
       </Text>
     </View>
