@@ -54,7 +54,7 @@ export class CallService {
     const { platform, conversation, socket, http, receiver } = options;
     const { clock } = platform;
     const api = new CallApi(http, clock, (call) => this.handleCallUpdate(call));
-    const signalling = new Signalling(conversation, receiver);
+    const signalling = new Signalling(conversation, receiver, clock);
     this.notices = new CallNotices(platform.permissions);
     this.context = { platform, conversation, socket, api, signalling, notices: this.notices };
     this.refreshTask = new RetryingTask('refreshCall', clock, () => this.refreshCurrentCall());

@@ -2,7 +2,9 @@ import { z } from 'zod';
 import type { Conversation } from '../messaging/conversation';
 import { enqueuePayload } from '../messaging/outbox';
 import type { Receiver } from '../messaging/receiver';
-import { logError, logRejection } from '../utils/errors';
+import type { Clock } from '../platform/clock';
+import { logError } from '../utils/errors';
+import { RetryingTask } from '../utils/retrying-task';
 import type { Unsubscribe } from '../utils/store';
 
 /** Far more than one call produces. It bounds the signals of calls that were never answered. */
@@ -40,17 +42,19 @@ interface AddressedSignal {
 
 /** Carries signals as encrypted envelopes, which arrive once and in order. A signal never rings. */
 export class Signalling {
-  readonly stop: Unsubscribe;
-
+  private readonly unsubscribe: Unsubscribe;
+  private readonly sendTask: RetryingTask;
   private readonly listeners = new Map<string, (signal: Signal) => void>();
-  private pendingBatch: AddressedSignal[] | null = null;
+  private readonly outgoingSignals: AddressedSignal[] = [];
   private bufferedSignals: AddressedSignal[] = [];
 
   constructor(
     private readonly conversation: Conversation,
     receiver: Receiver,
+    clock: Clock,
   ) {
-    this.stop = receiver.callSignalReceived.subscribe(({ callId, signal }) => {
+    this.sendTask = new RetryingTask('sendCallSignals', clock, () => this.enqueueSignals());
+    this.unsubscribe = receiver.callSignalReceived.subscribe(({ callId, signal }) => {
       const result = signalSchema.safeParse(signal);
       if (result.success) this.deliverSignal({ callId, signal: result.data });
       else logError('parseCallSignal', result.error);
@@ -59,7 +63,10 @@ export class Signalling {
 
   openChannel(callId: string): SignalChannel {
     return {
-      sendSignal: (signal) => this.sendSignal({ callId, signal }),
+      sendSignal: (signal) => {
+        this.outgoingSignals.push({ callId, signal });
+        this.sendTask.requestRun();
+      },
       subscribe: (listener) => {
         this.listeners.set(callId, listener);
         for (const buffered of this.bufferedSignals.splice(0)) this.deliverSignal(buffered);
@@ -68,29 +75,26 @@ export class Signalling {
     };
   }
 
+  stop(): void {
+    this.unsubscribe();
+    this.sendTask.stop();
+  }
+
   private deliverSignal(received: AddressedSignal): void {
     const listener = this.listeners.get(received.callId);
     if (listener) listener(received.signal);
     else this.bufferedSignals = [...this.bufferedSignals, received].slice(-MAX_BUFFERED_SIGNALS);
   }
 
-  /** Candidates come in bursts, so the signals that wait for a transaction share it. */
-  private sendSignal(outgoing: AddressedSignal): void {
-    if (this.pendingBatch) {
-      this.pendingBatch.push(outgoing);
-      return;
-    }
-    const batch = [outgoing];
-    const closeBatch = (): void => {
-      if (this.pendingBatch === batch) this.pendingBatch = null;
-    };
-    this.pendingBatch = batch;
-    const enqueued = this.conversation.runTransaction(async (transaction) => {
-      closeBatch();
-      for (const { callId, signal } of batch) {
+  /** A burst of candidates shares one transaction, and never queues ahead of an answer's send. */
+  private async enqueueSignals(): Promise<void> {
+    if (this.outgoingSignals.length === 0) return;
+    const enqueuedCount = await this.conversation.runTransaction(async (transaction) => {
+      for (const { callId, signal } of this.outgoingSignals) {
         await enqueuePayload(transaction, { type: 'callSignal', callId, signal });
       }
+      return this.outgoingSignals.length;
     });
-    logRejection('sendCallSignal', enqueued.finally(closeBatch));
+    this.outgoingSignals.splice(0, enqueuedCount);
   }
 }

@@ -5,7 +5,6 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import getPort from 'get-port';
 import which from 'which';
-
 import { waitForExit } from '../../../../scripts/api-commands';
 
 const CONFIG_PATH = path.join(__dirname, '../../../../infra/coturn/turnserver.conf');
