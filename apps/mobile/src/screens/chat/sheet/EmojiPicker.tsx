@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import Apple from 'lucide-react-native/icons/apple';
 import Flag from 'lucide-react-native/icons/flag';
 import Hand from 'lucide-react-native/icons/hand';
@@ -62,12 +61,9 @@ export function EmojiPicker({ onSelect }: { onSelect: (emoji: string) => void })
         )}
       </View>
       <View style={styles.grid}>
-        <FlashList
-          key={category.group}
-          horizontal
-          data={columns}
-          renderItem={({ item: column }) => (
-            <View>
+        <ScrollView key={category.group} horizontal>
+          {columns.map((column, columnIndex) => (
+            <View key={columnIndex}>
               {column.map((emoji, rowIndex) => (
                 <Touchable
                   key={rowIndex}
@@ -80,8 +76,8 @@ export function EmojiPicker({ onSelect }: { onSelect: (emoji: string) => void })
                 </Touchable>
               ))}
             </View>
-          )}
-        />
+          ))}
+        </ScrollView>
       </View>
       <ScrollView
         horizontal
