@@ -127,7 +127,7 @@ button {
     border: 8px solid light-dark(#10211f, #2c4542);
     border-radius: 48px;
     background: #07211f;
-    box-shadow: 0 24px 48px -24px #0008;
+    filter: drop-shadow(0 6px 8px #0003);
   }
 
   footer {
