@@ -8,6 +8,8 @@ export default defineConfig({
   globalSetup: './test/support/browser/build-preview.ts',
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
+  // Each worker runs a browser, an API process and a Celery worker.
+  workers: 2,
   timeout: 180_000,
   expect: { timeout: 30_000 },
   use: {
