@@ -34,7 +34,8 @@ export class AttachmentSender {
     const { files } = this.platform;
     const { name, mimeType, size } = picked;
     assertFileSize(size ?? 0);
-    await assertFreeSpace(files, size ?? 0);
+    // The copy and its blob exist at the same time.
+    await assertFreeSpace(files, 2 * (size ?? 0));
     const path = await picked.copyToTemporaryFile();
     try {
       const source = await openFileSource(files, path);

@@ -26,11 +26,14 @@ export function drawToCanvas(source: CanvasImageSource, size: Size): CanvasRende
   return context;
 }
 
-/** `quality` is from 0 to 100. */
-export function encodeJpeg(source: CanvasImageSource, size: Size, quality: number): Promise<Blob> {
-  const canvas = new OffscreenCanvas(size.width, size.height);
-  canvas.getContext('2d')?.drawImage(source, 0, 0, size.width, size.height);
-  return canvas.convertToBlob({ type: 'image/jpeg', quality: quality / 100 });
+/** `quality` is from 0 to 100. `toBlob` would wait for idle time, which takes seconds under load. */
+export async function encodeJpeg(
+  source: CanvasImageSource,
+  size: Size,
+  quality: number,
+): Promise<Blob> {
+  const dataUrl = drawToCanvas(source, size).canvas.toDataURL('image/jpeg', quality / 100);
+  return (await fetch(dataUrl)).blob();
 }
 
 /** Starts `recorder`, and resolves to what it recorded once it stops. */

@@ -8,12 +8,14 @@ import {
 } from 'react';
 import {
   Camera,
+  type CameraRef,
   CommonResolutions,
   useCameraDevice,
   usePhotoOutput,
   useVideoOutput,
 } from 'react-native-vision-camera';
 import type { CameraViewProps } from '../../platform/media';
+import { logRejection } from '../../utils/errors';
 import { capturePhoto, startVideoRecording, type VideoRecording } from './camera-capture';
 
 export function CameraView({
@@ -34,15 +36,24 @@ export function CameraView({
     enableAudio: mode === 'video',
     fileType: 'mp4',
   });
+  const cameraRef = useRef<CameraRef>(null);
   const recordingRef = useRef<Promise<VideoRecording>>(null);
   const [hasStarted, setHasStarted] = useState(false);
   const hasFlash = (mode === 'image' ? device?.hasFlash : device?.hasTorch) ?? false;
-  const torchMode = mode === 'video' && isFlashOn ? 'on' : 'off';
+  const isTorchOn = mode === 'video' && isFlashOn && hasFlash && hasStarted;
 
   const reportReady = useEffectEvent(onReady);
   useEffect(() => {
     if (hasStarted) reportReady({ hasFlash });
   }, [hasStarted, hasFlash]);
+
+  // The `torchMode` prop reports a refusal through `onError`, which would close the camera.
+  useEffect(() => {
+    const controller = cameraRef.current?.controller;
+    if (!isTorchOn || !controller) return undefined;
+    logRejection('enableTorch', controller.setTorchMode('on'));
+    return () => logRejection('disableTorch', controller.setTorchMode('off'));
+  }, [isTorchOn]);
 
   useImperativeHandle(ref, () => ({
     takePhoto: () => capturePhoto(photoOutput, isFlashOn && hasFlash),
@@ -60,12 +71,12 @@ export function CameraView({
   if (!device) return null;
   return (
     <Camera
+      ref={cameraRef}
       style={style}
       isActive
       device={device}
       outputs={[mode === 'image' ? photoOutput : videoOutput]}
       resizeMode="contain"
-      torchMode={hasStarted && device.hasTorch ? torchMode : undefined}
       enableNativeZoomGesture
       enableNativeTapToFocusGesture
       onStarted={() => setHasStarted(true)}

@@ -13,9 +13,10 @@ import {
   useServices,
 } from '../../hooks';
 import { useAppNavigation } from '../../navigation/routes';
+import type { PickedDocument } from '../../platform/media';
 import { sizes } from '../../theme';
 import { type AttachmentOrigin, AttachSheet } from './AttachSheet';
-import { useRejectionToast } from './use-attachment-error-text';
+import { DocumentSheet } from './DocumentSheet';
 
 interface AttachmentButtonsProps {
   replyToId?: string;
@@ -30,41 +31,44 @@ export function AttachmentButtons({ replyToId, onSent }: AttachmentButtonsProps)
   const { pickers, files } = useServices().platform;
   const { sender } = useChat().attachments;
   const { requestPermission, permissionSheet } = usePermissionRequest();
-  const showRejection = useRejectionToast();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const [openSheet, setOpenSheet] = useState<'origins' | 'documents' | null>(null);
+  const [documents, setDocuments] = useState<PickedDocument[]>([]);
+  const closeSheet = (): void => setOpenSheet(null);
 
   const handleQueued = useEffectEvent(onSent);
   useEffect(() => sender.messageQueued.subscribe(() => handleQueued()), [sender]);
 
+  /** Returns the items within the size limit, and tells the user if there are others. */
+  function refuseLargeItems<Item extends { size: number | null }>(picked: Item[]): Item[] {
+    const items = picked.filter(({ size }) => (size ?? 0) <= MAX_FILE_SIZE);
+    if (items.length < picked.length) {
+      showErrorToast(t('media.errors.tooLarge', { size: formatSize(MAX_FILE_SIZE) }));
+    }
+    return items;
+  }
+
   async function pickMedia(): Promise<void> {
     const picked = await pickers.pickMedia({ includesVideos: true, maxCount: MAX_SELECTION_COUNT });
-    const items = picked.filter(({ size }) => size <= MAX_FILE_SIZE);
+    const items = refuseLargeItems(picked);
     if (items.length > 0) navigation.navigate('MediaPreview', { items, replyToId });
-
-    const refusedItems = picked.filter((item) => !items.includes(item));
-    if (refusedItems.length === 0) return;
-    showErrorToast(t('media.errors.tooLarge', { size: formatSize(MAX_FILE_SIZE) }));
-    await Promise.all(refusedItems.map(({ path }) => files.deletePath(path)));
+    for (const item of picked) if (!items.includes(item)) await files.deletePath(item.path);
   }
 
   async function openCamera(): Promise<void> {
     if (await requestPermission('camera')) navigation.navigate('Camera', { replyToId });
   }
 
-  async function sendDocuments(): Promise<void> {
-    for (const picked of await pickers.pickDocuments()) {
-      const sending = sender.sendDocument(picked, { replyToId });
-      showRejection('sendDocument', sending);
-      // One refused file does not hold back the others.
-      await Promise.allSettled([sending]);
-    }
+  async function pickDocuments(): Promise<void> {
+    const items = refuseLargeItems(await pickers.pickDocuments());
+    setDocuments(items);
+    if (items.length > 0) setOpenSheet('documents');
   }
 
-  const handlers = { library: pickMedia, camera: openCamera, files: sendDocuments };
+  const handlers = { library: pickMedia, camera: openCamera, files: pickDocuments };
   const attach = useAsyncAction(
     'attachFiles',
     (origin: AttachmentOrigin) => {
-      setIsSheetOpen(false);
+      closeSheet();
       return handlers[origin]();
     },
     showErrorToast,
@@ -77,13 +81,16 @@ export function AttachmentButtons({ replyToId, onSent }: AttachmentButtonsProps)
           <Spinner />
         </View>
       ) : (
-        <IconButton icon={Plus} label={t('media.attach')} onPress={() => setIsSheetOpen(true)} />
+        <IconButton icon={Plus} label={t('media.attach')} onPress={() => setOpenSheet('origins')} />
       )}
       <IconButton icon={Camera} label={t('media.camera')} onPress={() => attach.run('camera')} />
-      <AttachSheet
-        isOpen={isSheetOpen}
-        onClose={() => setIsSheetOpen(false)}
-        onSelect={attach.run}
+      <AttachSheet isOpen={openSheet === 'origins'} onClose={closeSheet} onSelect={attach.run} />
+      <DocumentSheet
+        isOpen={openSheet === 'documents'}
+        documents={documents}
+        replyToId={replyToId}
+        onDocumentsChange={setDocuments}
+        onClose={closeSheet}
       />
       {permissionSheet}
     </>

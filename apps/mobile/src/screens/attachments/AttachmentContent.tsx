@@ -3,11 +3,9 @@ import { isAttachmentMessage } from '../../database/attachment-queries';
 import type { Message } from '../../database/message';
 import { useAppNavigation } from '../../navigation/routes';
 import { VoiceNoteContent } from '../voice/VoiceNoteContent';
-import { ACCENT_COLORS, type ContentProps, SURFACE_COLORS } from './content-props';
+import { ACCENT_COLORS, CONTENT_WIDTH, type ContentProps, SURFACE_COLORS } from './content-props';
 import { FileContent } from './FileContent';
 import { MediaContent } from './MediaContent';
-
-const MIN_FILE_WIDTH = 248;
 
 type AttachmentContentProps = Omit<ContentProps, 'message'> & { message: Message };
 
@@ -28,7 +26,7 @@ export function AttachmentContent({
           message={message}
           colors={message.fromMe ? ACCENT_COLORS : SURFACE_COLORS}
           footer={props.footer}
-          style={{ minWidth: Math.min(MIN_FILE_WIDTH, props.maxWidth) }}
+          style={{ minWidth: Math.min(CONTENT_WIDTH, props.maxWidth) }}
           onLongPress={props.onLongPress}
         />
       );

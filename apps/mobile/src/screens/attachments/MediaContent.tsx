@@ -7,13 +7,13 @@ import { type Attachment, hasLocalFile } from '../../database/attachment';
 import { createThemedStyles, radii, sizes } from '../../theme';
 import { clampNumber, type Size } from '../../utils/geometry';
 import { AttachmentImage } from './AttachmentImage';
-import type { ContentProps } from './content-props';
+import { CONTENT_WIDTH, type ContentProps } from './content-props';
 import { MediaBadge } from './MediaBadge';
 import { TransferOverlay } from './TransferOverlay';
 import { useDecryptedUri } from './use-decrypted-uri';
 import { useTransfer } from './use-transfer';
 
-const MAX_SIZE = { width: 264, height: 320 };
+const MAX_SIZE = { width: CONTENT_WIDTH, height: 320 };
 /** A panorama or a long screenshot is cropped, so that the controls and a caption still fit. */
 const MIN_SIZE = { width: 180, height: 132 };
 

@@ -2,6 +2,9 @@ import type { ReactNode } from 'react';
 import type { AttachmentMessage } from '../../database/attachment-queries';
 import type { ColorName } from '../../theme';
 
+/** Photos, files and voice notes share one width, so that a run of them lines up. */
+export const CONTENT_WIDTH = 264;
+
 export interface ContentProps {
   message: AttachmentMessage;
   maxWidth: number;

@@ -70,9 +70,6 @@ export function useTransfer(message: AttachmentMessage): Transfer {
   const { size } = message.attachment;
   const isPending = status === 'uploading' || status === 'downloading';
   const percent = isPending ? (activity?.percent ?? 0) : null;
-  const total = formatSize(size);
-  const sizeText = percent
-    ? t('media.progress', { done: formatSize((size * percent) / 100), total })
-    : total;
+  const sizeText = percent ? t('media.percent', { percent }) : formatSize(size);
   return { status, percent, sizeText, problemText: getProblemText(), action };
 }

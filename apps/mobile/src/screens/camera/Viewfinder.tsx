@@ -65,9 +65,13 @@ export function Viewfinder({
   useInterruption(stopRecording);
   usePreventRemove(isRecording, stopRecording);
 
+  function switchCamera(): void {
+    onSettingsChange({ facing: facing === 'back' ? 'front' : 'back', isFlashOn: false });
+  }
+
   async function selectMode(nextMode: CameraSettings['mode']): Promise<void> {
     if (nextMode === 'image' || (await requestPermission('microphone'))) {
-      onSettingsChange({ mode: nextMode });
+      onSettingsChange({ mode: nextMode, isFlashOn: false });
     }
   }
 
@@ -117,7 +121,7 @@ export function Viewfinder({
             <IconButton
               icon={SwitchCamera}
               label={t('media.switchCamera')}
-              onPress={() => onSettingsChange({ facing: facing === 'back' ? 'front' : 'back' })}
+              onPress={switchCamera}
             />
           </View>
         )}

@@ -7,9 +7,9 @@ import { Button, ConfirmSheet, Header, IconButton, Screen } from '../../componen
 import { useServices } from '../../hooks';
 import type { MediaFile } from '../../platform/media';
 import { AttachmentImage } from '../attachments/AttachmentImage';
+import { CaptionBar } from '../attachments/CaptionBar';
 import { useVideoPlayback } from '../attachments/use-video-playback';
 import { VideoControls } from '../attachments/VideoControls';
-import { CaptionBar } from './CaptionBar';
 import { ItemStrip } from './ItemStrip';
 import { useMediaDraft } from './use-media-draft';
 
@@ -31,7 +31,8 @@ export function MediaPreview({
   const { files } = useServices().platform;
   const confirmsDiscard = onRetake !== undefined || options.caption.trim() !== '';
   const draft = useMediaDraft({ ...options, confirmsDiscard });
-  const { items, isSending } = draft;
+  const { items, sending } = draft;
+  const { isSending } = sending;
   const [selectedIndex, setSelectedIndex] = useState(0);
   const item = items[selectedIndex] ?? items.at(-1);
   const uri = item && files.getFileUri(item.path);
@@ -72,13 +73,7 @@ export function MediaPreview({
         {items.length > 1 && (
           <ItemStrip items={items} selectedItem={item} onSelect={setSelectedIndex} />
         )}
-        <CaptionBar
-          caption={options.caption}
-          errorText={draft.errorText}
-          isSending={isSending}
-          onChange={onCaptionChange}
-          onSend={draft.sendItems}
-        />
+        <CaptionBar caption={options.caption} sending={sending} onChange={onCaptionChange} />
       </KeyboardAvoidingView>
       <ConfirmSheet
         isOpen={draft.isConfirmingDiscard}

@@ -1,11 +1,11 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import type { SendOptions } from '../../attachments/attachment-sender';
-import { useAsyncAction, useChat, useServices } from '../../hooks';
+import { useChat, useServices } from '../../hooks';
 import { useAppNavigation } from '../../navigation/routes';
 import type { MediaFile } from '../../platform/media';
 import { logRejection } from '../../utils/errors';
-import { useAttachmentErrorText } from '../attachments/use-attachment-error-text';
+import { type BatchSend, useBatchSend } from '../attachments/use-batch-send';
 
 interface MediaDraftOptions extends SendOptions {
   /** Their files are deleted when the component unmounts. */
@@ -17,11 +17,9 @@ interface MediaDraftOptions extends SendOptions {
 interface MediaDraft {
   /** The items that are neither sent nor removed. */
   items: MediaFile[];
-  isSending: boolean;
-  errorText: string | null;
+  sending: BatchSend;
   isConfirmingDiscard: boolean;
   removeItem: (item: MediaFile) => void;
-  sendItems: () => void;
   closeScreen: () => void;
   cancelDiscard: () => void;
 }
@@ -31,10 +29,8 @@ export function useMediaDraft(options: MediaDraftOptions): MediaDraft {
   const navigation = useAppNavigation();
   const { files } = useServices().platform;
   const { sender } = useChat().attachments;
-  const getAttachmentErrorText = useAttachmentErrorText();
   const [initialItems] = useState(options.initialItems);
   const [items, setItems] = useState(initialItems);
-  const [errorText, setErrorText] = useState<string | null>(null);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const isClosingRef = useRef(false);
 
@@ -54,33 +50,24 @@ export function useMediaDraft(options: MediaDraftOptions): MediaDraft {
     navigation.goBack();
   }
 
-  /** The caption goes with the last item, so it ends up below the pictures and survives a failure. */
-  async function sendItems(): Promise<void> {
-    setErrorText(null);
-    for (const item of items) {
-      const isLast = item === items.at(-1);
-      await sender.sendMedia(item, isLast ? { caption, replyToId } : {});
-      if (!isLast) removeItem(item);
-    }
-    closeScreen();
-  }
+  const sending = useBatchSend({
+    items,
+    options: { caption, replyToId },
+    sendItem: (item, sendOptions) => sender.sendMedia(item, sendOptions),
+    onItemsChange: setItems,
+    onComplete: closeScreen,
+  });
 
-  const sending = useAsyncAction('sendMedia', sendItems, (_, error) =>
-    setErrorText(getAttachmentErrorText(error)),
-  );
-
-  usePreventRemove(options.confirmsDiscard || sending.isPending, ({ data }) => {
+  usePreventRemove(options.confirmsDiscard || sending.isSending, ({ data }) => {
     if (isClosingRef.current) navigation.dispatch(data.action);
-    else if (!sending.isPending) setIsConfirmingDiscard(true);
+    else if (!sending.isSending) setIsConfirmingDiscard(true);
   });
 
   return {
     items,
-    isSending: sending.isPending,
-    errorText,
+    sending,
     isConfirmingDiscard,
     removeItem,
-    sendItems: sending.run,
     closeScreen,
     cancelDiscard: () => setIsConfirmingDiscard(false),
   };

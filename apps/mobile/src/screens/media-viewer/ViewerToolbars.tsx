@@ -1,12 +1,11 @@
 import Download from 'lucide-react-native/icons/download';
-import MessageSquare from 'lucide-react-native/icons/message-square';
 import Share from 'lucide-react-native/icons/share';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { IconButton, Text } from '../../components';
+import { Button, IconButton, Text } from '../../components';
 import { hasLocalFile } from '../../database/attachment';
 import type { AttachmentMessage } from '../../database/attachment-queries';
 import { useFormatters, useNow, usePartner } from '../../hooks';
@@ -65,8 +64,9 @@ export function ViewerToolbars({ message, children }: ViewerToolbarsProps): Reac
             disabled={!canExport || share.isPending}
             onPress={() => share.run()}
           />
-          <IconButton
-            icon={MessageSquare}
+          <Button
+            variant="text"
+            style={styles.chatButton}
             label={t('media.showInChat')}
             onPress={() => navigation.popTo('Chat', { messageId: message.id })}
           />
@@ -95,6 +95,7 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: spacing.sm,
   },
   title: { flex: 1 },
+  chatButton: { flexShrink: 1 },
   captionScroll: { maxHeight: MAX_CAPTION_HEIGHT },
   caption: { paddingHorizontal: spacing.lg, paddingTop: spacing.md },
 }));

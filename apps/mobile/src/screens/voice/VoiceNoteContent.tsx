@@ -7,13 +7,16 @@ import { Icon, Text, Touchable } from '../../components';
 import { useChat, useFormatters } from '../../hooks';
 import { formatClockDuration } from '../../i18n/formatters';
 import { createThemedStyles, iconSizes, radii, sizes, spacing } from '../../theme';
-import { ACCENT_COLORS, type ContentProps, SURFACE_COLORS } from '../attachments/content-props';
+import {
+  ACCENT_COLORS,
+  CONTENT_WIDTH,
+  type ContentProps,
+  SURFACE_COLORS,
+} from '../attachments/content-props';
 import { ProgressRing } from '../attachments/ProgressRing';
 import { useTransfer } from '../attachments/use-transfer';
 import { useVoicePlayback, type VoicePlayback } from './use-voice-playback';
 import { WaveformScrubber } from './WaveformScrubber';
-
-const WIDTH = 256;
 
 function SpeedButton({ playback }: { playback: VoicePlayback }): ReactElement {
   const { t } = useTranslation();
@@ -60,7 +63,7 @@ export function VoiceNoteContent({
   };
 
   return (
-    <View style={[styles.content, { width: Math.min(WIDTH, maxWidth) }]}>
+    <View style={[styles.content, { width: Math.min(CONTENT_WIDTH, maxWidth) }]}>
       <View style={styles.row}>
         <Touchable
           aria-label={action.label}

@@ -90,6 +90,7 @@ export function VoiceRecorder({ replyToId, onSent }: VoiceRecorderProps): ReactE
       </GestureDetector>
       {status !== 'idle' && (
         <View
+          accessibilityViewIsModal
           pointerEvents={isHolding ? 'none' : 'auto'}
           style={[StyleSheet.absoluteFill, styles.cover]}
         >

@@ -48,7 +48,22 @@ export async function chooseFiles(
   await phone.getButton('media.attach').click();
   await phone.getButton(`media.${origin}`).click();
   await (await chooser).setFiles(files);
-  await expect(phone.page.getByRole('dialog')).toBeHidden();
+  await expect(phone.getByRole('dialog', 'media.attach')).toBeHidden();
+}
+
+async function sendWithCaption(phone: TestPhone, caption: string): Promise<void> {
+  await phone.getField('media.caption').fill(caption);
+  await phone.getButton('media.send').click();
+  await expect(phone.getField('media.caption')).toBeHidden();
+}
+
+export async function sendFiles(
+  phone: TestPhone,
+  files: ChosenFile[],
+  caption = '',
+): Promise<void> {
+  await chooseFiles(phone, 'files', files);
+  await sendWithCaption(phone, caption);
 }
 
 export async function sendFromLibrary(
@@ -57,9 +72,7 @@ export async function sendFromLibrary(
   caption = '',
 ): Promise<void> {
   await chooseFiles(phone, 'library', files);
-  await phone.getField('media.caption').fill(caption);
-  await phone.getButton('media.send').click();
-  await expect(phone.getField('media.caption')).toBeHidden();
+  await sendWithCaption(phone, caption);
 }
 
 /** Resolves when the phone has `count` attachments that are neither uploading nor downloading. */

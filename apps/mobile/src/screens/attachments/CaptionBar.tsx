@@ -5,25 +5,19 @@ import { TextInput, View } from 'react-native';
 import { ErrorText, IconButton, Spinner, useTextStyle } from '../../components';
 import { countExcessCharacters } from '../../messaging/message-rules';
 import { createThemedStyles, radii, sizes, spacing, useTheme } from '../../theme';
+import type { BatchSend } from './use-batch-send';
 
 interface CaptionBarProps {
   caption: string;
-  errorText: string | null;
-  isSending: boolean;
+  sending: BatchSend;
   onChange: (caption: string) => void;
-  onSend: () => void;
 }
 
-export function CaptionBar({
-  caption,
-  errorText,
-  isSending,
-  onChange,
-  onSend,
-}: CaptionBarProps): ReactElement {
+export function CaptionBar({ caption, sending, onChange }: CaptionBarProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { colors } = useTheme();
+  const { colors, isDark } = useTheme();
+  const { errorText, isSending, sendItems } = sending;
   const { fontFamily, fontSize } = useTextStyle('body', caption);
   const isTooLong = countExcessCharacters(caption) > 0;
 
@@ -36,7 +30,7 @@ export function CaptionBar({
           placeholder={t('media.caption')}
           placeholderTextColor={colors.textSecondary}
           selectionColor={colors.accent}
-          keyboardAppearance="dark"
+          keyboardAppearance={isDark ? 'dark' : 'light'}
           enterKeyHint="done"
           maxFontSizeMultiplier={2}
           readOnly={isSending}
@@ -54,7 +48,7 @@ export function CaptionBar({
             icon={ArrowUp}
             label={t('media.send')}
             disabled={isTooLong}
-            onPress={() => onSend()}
+            onPress={() => sendItems()}
           />
         )}
       </View>
@@ -71,7 +65,7 @@ const useStyles = createThemedStyles((colors) => ({
     minHeight: sizes.touchTarget,
     paddingHorizontal: spacing.md,
     borderRadius: radii.control,
-    backgroundColor: colors.surface,
+    backgroundColor: colors.pressed,
     color: colors.textPrimary,
   },
   spinner: { width: sizes.touchTarget },
