@@ -87,7 +87,10 @@ export class ActiveCall {
         await callUi.answerCall(this.state.id);
       }
       this.connectPeer(iceServers, await this.startMedia());
-      if (isAwaitingAnswer(this.state)) callAudio.startRingback();
+      if (!isAwaitingAnswer(this.state)) return;
+      callAudio.startRingback();
+      // On iOS, starting the ringback resets the audio route.
+      this.media.applyAudioRoute();
     } catch (error) {
       this.endCall('failed');
       throw error;
