@@ -10,6 +10,7 @@ import type { Size } from '../../utils/geometry';
 
 const MAX_SCALE = 6;
 const DOUBLE_TAP_SCALE = 2.5;
+const DOUBLE_TAP_INTERVAL_MS = 300;
 const TIMING = { duration: durations.sheet };
 
 /** `x` and `y` move the picture's centre away from the viewport's. */
@@ -79,6 +80,7 @@ export function useZoom(viewport: Size, content: Size): Zoom {
 
   const doubleTap = useTapGesture({
     numberOfTaps: 2,
+    maxDelay: DOUBLE_TAP_INTERVAL_MS,
     onActivate: (tap) => {
       const target = scaleAroundPoint(scale.get() > 1 ? 1 : DOUBLE_TAP_SCALE, tap.x, tap.y);
       scale.set(withTiming(target.scale, TIMING));
