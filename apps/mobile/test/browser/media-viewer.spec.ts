@@ -14,7 +14,7 @@ async function openReceivedPhoto({ alice, bob }: { alice: TestPhone; bob: TestPh
   await sendFromLibrary(alice, [await renderPhoto(alice, 'sunset')]);
   await waitForTransfers(bob, 1);
   await bob.getButton('media.photo').click();
-  await expect(bob.getButton('media.share')).toBeVisible();
+  await expect(bob.getByRole('img', 'media.photo').getByTestId('full-image')).toBeVisible();
 }
 
 async function swipeBy({ page }: TestPhone, distanceX: number, distanceY: number) {
@@ -32,9 +32,9 @@ async function measureZoom(phone: TestPhone) {
 test('a double tap zooms in, and another zooms out', async ({ couple }) => {
   const { bob } = couple;
   await openReceivedPhoto(couple);
-  await bob.page.mouse.dblclick(CENTER.x, CENTER.y);
+  await bob.getByRole('img', 'media.photo').dblclick();
   await expect.poll(() => measureZoom(bob)).toBeCloseTo(2.5);
-  await bob.page.mouse.dblclick(CENTER.x, CENTER.y);
+  await bob.getByRole('img', 'media.photo').dblclick();
   await expect.poll(() => measureZoom(bob)).toBeCloseTo(1);
 });
 
