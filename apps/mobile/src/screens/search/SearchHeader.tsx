@@ -17,7 +17,7 @@ export function SearchHeader({ query, onChange }: SearchHeaderProps): ReactEleme
   const styles = useStyles();
   const navigation = useAppNavigation();
   const { colors, isDark } = useTheme();
-  const textStyle = useTextStyle('body', query);
+  const { fontFamily, fontSize } = useTextStyle('body', query);
   return (
     <View style={styles.header}>
       <IconButton
@@ -42,7 +42,7 @@ export function SearchHeader({ query, onChange }: SearchHeaderProps): ReactEleme
           maxFontSizeMultiplier={2}
           value={query}
           onChangeText={onChange}
-          style={[textStyle, styles.input]}
+          style={[styles.input, { fontFamily, fontSize }]}
         />
         {query !== '' && (
           <IconButton
