@@ -1,5 +1,6 @@
 import { render } from '@testing-library/react-native';
 import { DeviceEventEmitter, NativeModules } from 'react-native';
+import { MediaStreamTrack } from 'react-native-webrtc';
 import { createWebRtc } from './webrtc';
 
 // Runs the library's own JavaScript over a mock of its native module.
@@ -69,14 +70,24 @@ describe('WebRTC', () => {
     expect(nativeModule.mediaStreamTrackRelease).toHaveBeenCalledWith('track');
   });
 
-  it('releases the stream of an unmounted view, but not its track', async () => {
+  it('renders a captured track without adding it to a second stream', async () => {
     const { track } = await captureCamera('user');
+
+    const view = await render(<VideoView track={track} />);
+
+    expect(view.toJSON().props.streamURL).toBe('stream');
+    expect(nativeModule.mediaStreamAddTrack).not.toHaveBeenCalled();
+  });
+
+  it('releases the stream of an unmounted remote view, but not its track', async () => {
+    const trackInfo = { id: 'track', kind: 'video', remote: true, peerConnectionId: 7 };
+    const track = new MediaStreamTrack(trackInfo);
     const view = await render(<VideoView track={track} />);
     const { streamURL } = view.toJSON().props;
 
     await view.unmount();
 
-    expect(nativeModule.mediaStreamAddTrack).toHaveBeenCalledWith(streamURL, -1, 'track');
+    expect(nativeModule.mediaStreamAddTrack).toHaveBeenCalledWith(streamURL, 7, 'track');
     expect(nativeModule.mediaStreamRelease).toHaveBeenCalledWith(streamURL);
     expect(nativeModule.mediaStreamTrackRelease).not.toHaveBeenCalled();
   });

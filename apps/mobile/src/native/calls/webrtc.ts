@@ -1,6 +1,6 @@
 import { mediaDevices, type MediaStream, RTCPeerConnection } from 'react-native-webrtc';
 import type { Capture, PeerConnection, PeerConnectionOptions, WebRtc } from '../../platform/webrtc';
-import { CallVideoView } from './CallVideoView';
+import { type CaptureStreams, createCallVideoView } from './CallVideoView';
 
 const VIDEO_FORMAT = { width: 1280, height: 720, frameRate: 30 };
 
@@ -14,9 +14,10 @@ function createPeerConnection(options: PeerConnectionOptions): PeerConnection {
   return connection;
 }
 
-function createCapture(stream: MediaStream): Capture {
+function createCapture(stream: MediaStream, captureStreams: CaptureStreams): Capture {
   const [track] = stream.getTracks();
   if (!track) throw new Error('getUserMedia returned a stream with no track');
+  captureStreams.set(track, stream);
   return {
     track,
     release(): void {
@@ -28,11 +29,16 @@ function createCapture(stream: MediaStream): Capture {
 }
 
 export function createWebRtc(): WebRtc {
+  const captureStreams: CaptureStreams = new WeakMap();
   return {
     createPeerConnection,
-    captureMicrophone: () => mediaDevices.getUserMedia({ audio: true }).then(createCapture),
-    captureCamera: (facingMode) =>
-      mediaDevices.getUserMedia({ video: { ...VIDEO_FORMAT, facingMode } }).then(createCapture),
-    VideoView: CallVideoView,
+    async captureMicrophone() {
+      return createCapture(await mediaDevices.getUserMedia({ audio: true }), captureStreams);
+    },
+    async captureCamera(facingMode) {
+      const video = { ...VIDEO_FORMAT, facingMode };
+      return createCapture(await mediaDevices.getUserMedia({ video }), captureStreams);
+    },
+    VideoView: createCallVideoView(captureStreams),
   };
 }
