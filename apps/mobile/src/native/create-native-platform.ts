@@ -21,6 +21,7 @@ import NativeKeyguardAndroid from './specs/NativeKeyguardAndroid';
 
 export function createNativePlatform(config: AppConfig): Platform {
   const appState = createAppStateStore();
+  const push = createPush();
   return {
     ...createNativeMedia(),
     config,
@@ -30,7 +31,7 @@ export function createNativePlatform(config: AppConfig): Platform {
     preferenceStorage: createAsyncStorage('preferences'),
     databaseStorage: createDatabaseStorage(),
 
-    network: createNetworkStore(appState),
+    network: createNetworkStore(appState, push),
     appState,
     deviceLocale: createDeviceLocaleStore(appState),
 
@@ -46,7 +47,7 @@ export function createNativePlatform(config: AppConfig): Platform {
     permissions: createPermissions(),
 
     billing: createBilling(NativeBilling),
-    push: createPush(),
+    push,
 
     callAudio: createCallAudio(),
     callUi: createCallUi(),

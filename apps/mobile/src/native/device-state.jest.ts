@@ -24,8 +24,10 @@ describe('app state', () => {
 });
 
 describe('network state', () => {
+  const push = { subscribeToPayloads: jest.fn() };
+
   it("disables NetInfo's request to a third-party server", () => {
-    createNetworkStore(createBackgroundAppState());
+    createNetworkStore(createBackgroundAppState(), push);
 
     expect(configure.mock.lastCall[0].reachabilityShouldRun()).toBe(false);
   });
@@ -35,7 +37,7 @@ describe('network state', () => {
     ['none', false, { isConnected: false, isWifi: false }],
     ['unknown', null, { isConnected: true, isWifi: false }],
   ])('maps connection type %s', (type, isConnected, expectedState) => {
-    const store = createNetworkStore(createBackgroundAppState());
+    const store = createNetworkStore(createBackgroundAppState(), push);
 
     addEventListener.mock.lastCall[0]({ type, isConnected });
 
@@ -44,11 +46,20 @@ describe('network state', () => {
 
   it('refreshes when the app returns to the foreground', () => {
     const appState = createBackgroundAppState();
-    createNetworkStore(appState);
+    createNetworkStore(appState, push);
 
     appState.setState({ status: 'active' });
 
     expect(refresh).toHaveBeenCalledTimes(1);
+  });
+
+  it('replaces a stale offline state when a push arrives', () => {
+    const store = createNetworkStore(createBackgroundAppState(), push);
+    addEventListener.mock.lastCall[0]({ type: 'none', isConnected: false });
+
+    push.subscribeToPayloads.mock.lastCall[0]({ type: 'ring', callId: 'call', kind: 'voice' });
+
+    expect(store.getState().isConnected).toBe(true);
   });
 });
 

@@ -8,6 +8,7 @@ import { AppState as NativeAppState } from 'react-native';
 import { getLocales, getTimeZone, uses24HourClock } from 'react-native-localize';
 import { createStore } from 'zustand/vanilla';
 import type { AppState, DeviceLocale, NetworkState } from '../platform/device';
+import type { Push } from '../platform/push';
 import { logRejection } from '../utils/errors';
 import type { ReadonlyStore } from '../utils/store';
 
@@ -37,7 +38,10 @@ export function createAppStateStore(): ReadonlyStore<AppState> {
   return store;
 }
 
-export function createNetworkStore(appState: ReadonlyStore<AppState>): ReadonlyStore<NetworkState> {
+export function createNetworkStore(
+  appState: ReadonlyStore<AppState>,
+  push: Pick<Push, 'subscribeToPayloads'>,
+): ReadonlyStore<NetworkState> {
   // By default NetInfo probes a Google server to test reachability.
   configure({ reachabilityShouldRun: () => false });
 
@@ -49,6 +53,10 @@ export function createNetworkStore(appState: ReadonlyStore<AppState>): ReadonlyS
   // iOS delivers no network events to a suspended app.
   subscribeToForeground(appState, () => {
     logRejection('refresh network state', refresh());
+  });
+  // A ring resumes the app in the background, where a stale offline state would fail the answer.
+  push.subscribeToPayloads(() => {
+    if (!store.getState().isConnected) store.setState({ isConnected: true });
   });
   return store;
 }
