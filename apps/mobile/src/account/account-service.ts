@@ -94,7 +94,8 @@ export class AccountService {
   }
 
   deleteAccount(): Promise<void> {
-    return this.runSignedIn(async ({ accountId, http }) => {
+    return this.runSignedIn(async ({ accountId, email, credentials: { token }, http }) => {
+      await this.storage.saveSession({ accountId, email, token, isDeleting: true });
       await http.sendRequest('delete', '/account');
       await this.endSession(accountId);
     });
@@ -163,6 +164,9 @@ export class AccountService {
     return this.runSignedIn(async ({ credentials }) => {
       if (credentials.token !== token) return;
       const signOutReason = error.code === 'session_replaced' ? 'replaced' : 'revoked';
+      const session = await this.storage.loadSession();
+      if (session?.isDeleting && signOutReason === 'revoked')
+        return this.endSession(session.accountId);
       await this.closeAccount({ status: 'signedOut', signOutReason });
       await this.storage.removeSession();
     });

@@ -11,6 +11,8 @@ export interface StoredSession {
   token: string;
   accountId: string;
   email: string;
+  /** The account's deletion was requested, and the response may have been lost. */
+  isDeleting?: boolean;
 }
 
 function getDatabaseName(accountId: string): string {

@@ -15,13 +15,14 @@ function convertToRow({ attachment, systemEvent, ...entry }: HistoryEntry): NewM
   return { ...entry, fromMe: entry.fromMe ? 1 : 0, details: JSON.stringify(systemEvent) };
 }
 
-/** Adds the edit and reactions that this phone missed. It never rewrites the user's own text. */
+/** Adds the edit, reactions and receipt that this phone missed. Never rewrites the user's text. */
 async function mergeEntry(database: Database, row: MessageRow, entry: HistoryEntry): Promise<void> {
   if (!hasContent(row)) return;
   const { body, editedAt = 0, partnerReaction = null } = entry;
   if (!row.fromMe && editedAt > (row.editedAt ?? 0)) {
     await updateMessage(database, row.id, { body, editedAt });
   }
+  if (row.state === 'failed') await updateMessage(database, row.id, { state: entry.state });
   const ownReaction = row.ownReaction ?? entry.ownReaction ?? null;
   if (ownReaction !== row.ownReaction || partnerReaction !== row.partnerReaction) {
     await updateMessage(database, row.id, { ownReaction, partnerReaction });

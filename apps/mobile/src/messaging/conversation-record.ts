@@ -54,6 +54,8 @@ export interface ConversationRecord extends ChainState, HistoryState {
   clockSnapshot: ClockSnapshot;
 
   timer: TimerSetting;
+  /** The system line of `timer`, while that is the user's own change. */
+  ownTimerLineId: string | null;
   draft: string;
   /** The newest position that has been on screen. Later messages count as unread. */
   lastSeenSortKey: string;
@@ -89,6 +91,7 @@ export function createConversationRecord(pair: Pair, ownKeyId: number): Conversa
     cursor: null,
     clockSnapshot: { offsetMs: 0, time: 0 },
     timer: { timerSec: 0, version: 0, authorId: pair.partner.accountId },
+    ownTimerLineId: null,
     draft: '',
     lastSeenSortKey: '',
     historyImport: null,

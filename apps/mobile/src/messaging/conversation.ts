@@ -51,6 +51,10 @@ export class Conversation {
     this.serverClock = new ServerClock(context.clock, record.clockSnapshot);
   }
 
+  static async isStored({ database }: ConversationContext): Promise<boolean> {
+    return (await loadRecord(database, 'conversation')) !== null;
+  }
+
   static async createForPair(context: ConversationContext, pair: Pair): Promise<Conversation> {
     assertValidPartnerKey(pair.partner.accountId, pair.partner.deviceKey);
     const { hasUsedPairingCode } = await loadDeviceRecord(context.database);

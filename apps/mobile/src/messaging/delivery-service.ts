@@ -21,7 +21,10 @@ interface DeliveryDependencies {
   refreshPair: () => Promise<void>;
 }
 
-/** The delivery loop: refresh the pair, then sync, then flush the outbox, one step at a time. */
+/**
+ * The delivery loop: sync, refresh the pair, then flush the outbox, one step at a time. Syncing
+ * first applies what the partner's old key sent before the user can accept a new one.
+ */
 export class DeliveryService {
   readonly sender: Sender;
   readonly receiver: Receiver;
@@ -105,13 +108,16 @@ export class DeliveryService {
   private async runNextStep(): Promise<boolean> {
     const { conversation, refreshPair } = this.dependencies;
     const { hasEnded } = conversation.store.getState();
-    if (this.needsPairRefresh && !hasEnded) {
+    if (this.needsSync && !hasEnded) {
+      this.needsSync = false;
+      await this.receiver.syncEnvelopes().catch((error: unknown) => {
+        if (!hasErrorCode(error, 'pair_changed')) throw error;
+        this.needsPairRefresh = true;
+      });
+      this.syncTimer.start(SYNC_INTERVAL_MS);
+    } else if (this.needsPairRefresh && !hasEnded) {
       this.needsPairRefresh = false;
       await refreshPair();
-    } else if (this.needsSync && !hasEnded) {
-      this.needsSync = false;
-      await this.receiver.syncEnvelopes();
-      this.syncTimer.start(SYNC_INTERVAL_MS);
     } else if (!(await this.sender.sendNextBatch())) {
       this.releaseConnection?.();
       this.releaseConnection = null;

@@ -16,6 +16,7 @@ import { repeatEditsAndReactions, repeatUnsends } from './own-updates';
 import type { Payload } from './payloads';
 import { insertSystemLine } from './system-lines';
 import type { Transaction } from './transaction';
+import { completeQueuedUnsends } from './unsend';
 
 const KEY_BOUND_PAYLOAD_TYPES: readonly Payload['type'][] = [
   'keyOffer',
@@ -93,6 +94,7 @@ export async function acceptPartnerKey(transaction: Transaction, key: DeviceKey)
   if (!isSameKey(key, transaction.record.pendingPartnerKey)) return;
   transaction.updateRecord({ partnerKey: key, pendingPartnerKey: null });
   await restartSession(transaction);
+  await completeQueuedUnsends(transaction);
   // The server deleted the notices that were addressed to the old key.
   const startTime = transaction.now - SERVER_RETENTION_MS;
   await repeatUnsends(transaction, startTime);

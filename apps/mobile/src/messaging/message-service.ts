@@ -15,6 +15,7 @@ import type { Conversation } from './conversation';
 import { countExcessCharacters, MAX_BODY_LENGTH } from './message-rules';
 import { editOwnMessage, setOwnReaction } from './message-updates';
 import { deleteRows, enqueueItem, failRows, listMessageRows } from './outbox';
+import { readMessages } from './receipts';
 import { changeTimer } from './timer-setting';
 import type { Transaction } from './transaction';
 import { requestUnsend } from './unsend';
@@ -105,7 +106,12 @@ export class MessageService {
 
   /** Deletes the message from this phone only. One that was never transmitted is not sent. */
   deleteForMe(messageId: string): Promise<void> {
-    return this.runOutboxChange(({ database }) => deleteMessage(database, messageId));
+    return this.runOutboxChange(async (transaction) => {
+      const row = await findMessageRow(transaction.database, messageId);
+      // Only a read receipt starts the timer of the sender's copy.
+      if (row?.expiresAfterSec && !row.fromMe) await readMessages(transaction, [messageId]);
+      await deleteMessage(transaction.database, messageId);
+    });
   }
 
   /** Resolves to false when the message can no longer be edited. */

@@ -4,8 +4,8 @@ import type { OutgoingEnvelope } from '../api/types';
 import type { ConversationRecord } from './conversation-record';
 import { acceptKeyOffer, takeSendingKey } from './key-chains';
 import {
-  deleteRows,
   type EncryptedRow,
+  failRows,
   listEncryptedRows,
   listReadyRows,
   type OutboxItem,
@@ -81,8 +81,7 @@ export async function prepareBatch(
     if (row.item.type === 'unsend' && batch.length > 0) break;
     const transmission = await encryptItem(transaction, sessionKey, row.item);
     if (!transmission) {
-      await deleteRows(database, [row]);
-      transaction.hasOutboxChanges = true;
+      await failRows(transaction, [row]);
       continue;
     }
     await saveTransmission(database, row, transmission);

@@ -10,7 +10,8 @@ import type { Transaction } from './transaction';
  * deleting a message leaves no copy of its content in the outbox.
  */
 export type OutboxItem =
-  | { type: 'message' | 'edit' | 'reaction'; messageId: string }
+  | { type: 'message'; messageId: string }
+  | { type: 'edit' | 'reaction'; messageId: string; isRepeat?: boolean }
   | { type: 'unsend'; messageId: string; envelopeId: string }
   | { type: 'keyAccept'; offer: PayloadOf<'keyOffer'> }
   | { type: 'payload'; payload: Payload; expirations?: Expiration[] };
@@ -43,9 +44,11 @@ export async function enqueueItem(
   { messageId, waitsForUploads }: EnqueueOptions = {},
 ): Promise<number> {
   transaction.hasOutboxChanges = true;
+  // An accept goes to the head, so that the queued messages get the new chain.
+  const id = item.type === 'keyAccept' ? -item.offer.chainId : undefined;
   const row = await transaction.database
     .insertInto('outbox')
-    .values({ item: JSON.stringify(item), messageId, waitsForUploads: waitsForUploads ? 1 : 0 })
+    .values({ id, item: JSON.stringify(item), messageId, waitsForUploads: waitsForUploads ? 1 : 0 })
     .returning('id')
     .executeTakeFirstOrThrow();
   return row.id;

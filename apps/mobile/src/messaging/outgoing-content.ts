@@ -58,7 +58,7 @@ function resolveUnsend(
   };
 }
 
-/** Reads the current content of `item`. Returns null when its message no longer exists. */
+/** Reads the current content of `item`. Returns null when its message is removed. */
 export async function resolveContent(
   database: Database,
   item: Exclude<OutboxItem, { type: 'keyAccept' }>,
@@ -70,7 +70,7 @@ export async function resolveContent(
 
   switch (item.type) {
     case 'message':
-      return resolveMessage(database, row);
+      return row.isUnsending ? null : resolveMessage(database, row);
     case 'edit':
       return resolveEdit(row);
     case 'reaction':

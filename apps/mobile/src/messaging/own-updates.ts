@@ -7,6 +7,7 @@ const MAX_REPEATED_UNSEND_COUNT = 2000;
 /** Notes an unsend, edit or reaction that the server has acknowledged. Ignores other items. */
 export async function recordOwnUpdate(transaction: Transaction, item: OutboxItem): Promise<void> {
   if (item.type !== 'unsend' && item.type !== 'edit' && item.type !== 'reaction') return;
+  if ('isRepeat' in item) return;
   await transaction.database
     .replaceInto('ownUpdates')
     .values({ messageId: item.messageId, type: item.type, updatedAt: transaction.now })
@@ -38,6 +39,6 @@ export async function repeatEditsAndReactions(
     .where('updatedAt', '>=', startTime)
     .execute();
   for (const { type, messageId } of updates) {
-    if (type !== 'unsend') await enqueueItem(transaction, { type, messageId });
+    if (type !== 'unsend') await enqueueItem(transaction, { type, messageId, isRepeat: true });
   }
 }

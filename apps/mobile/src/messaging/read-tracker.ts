@@ -14,7 +14,7 @@ function isUnreadAndAvailable({ fromMe, state, attachment }: Message): boolean {
 
 /** A video, voice note or file is read only when it is opened. */
 function isReadOnSight(message: Message): boolean {
-  return (message.type === 'text' || message.type === 'image') && isUnreadAndAvailable(message);
+  return ['text', 'image', 'unsupported'].includes(message.type) && isUnreadAndAvailable(message);
 }
 
 /** Marks messages read while the user can really see them. */

@@ -79,9 +79,15 @@ export class Sender {
       if (refusedRow) await failRows(transaction, [refusedRow]);
     });
 
-    if (refusedRow?.item.type === 'unsend') this.unsendRefused.emit();
+    if (refusedRow?.item.type === 'unsend') await this.reportRefusal(refusedRow.item.messageId);
     if (error && !refusedRow) throw error;
     return true;
+  }
+
+  /** A message that returns as "Not sent" needs no warning that the partner can see it. */
+  private async reportRefusal(messageId: string): Promise<void> {
+    const message = await findMessageRow(this.conversation.database, messageId);
+    if (message?.state !== 'failed') this.unsendRefused.emit();
   }
 
   private async transmitBatch(batch: readonly EncryptedRow[]): Promise<Schemas['SendResponse']> {

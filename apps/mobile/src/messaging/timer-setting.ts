@@ -1,5 +1,6 @@
 import { v4 as generateUuid } from 'uuid';
 import type { Envelope } from '../api/types';
+import { deleteMessage } from '../database/message-writes';
 import { buildQueuedSortKey } from '../database/sort-key';
 import type { TimerSetting } from './conversation-record';
 import { getEnvelopePosition } from './envelope-position';
@@ -21,9 +22,9 @@ export async function changeTimer(transaction: Transaction, timerSec: number): P
   const current = transaction.record.timer;
   if (timerSec === current.timerSec) return;
   const timer = { timerSec, version: current.version + 1, authorId: transaction.accountId };
-  transaction.updateRecord({ timer });
-
   const messageId = generateUuid();
+  transaction.updateRecord({ timer, ownTimerLineId: messageId });
+
   const payload = { type: 'timer', ...timer, messageId } as const;
   const outboxId = await enqueueItem(transaction, { type: 'payload', payload }, { messageId });
   await insertSystemLine(transaction, {
@@ -34,13 +35,19 @@ export async function changeTimer(transaction: Transaction, timerSec: number): P
   });
 }
 
+/** Of two concurrent changes, only the winner keeps its line in the chat. */
 export async function applyTimerChange(
   transaction: Transaction,
   { timerSec, version, authorId, messageId }: PayloadOf<'timer'>,
   envelope: Envelope,
 ): Promise<void> {
   const timer = { timerSec, version, authorId };
-  if (isNewerSetting(timer, transaction.record.timer)) transaction.updateRecord({ timer });
+  const { timer: current, ownTimerLineId } = transaction.record;
+  if (!isNewerSetting(timer, current)) return;
+  transaction.updateRecord({ timer, ownTimerLineId: null });
+
+  const isConcurrent = version === current.version || !messageId;
+  if (isConcurrent && ownTimerLineId) await deleteMessage(transaction.database, ownTimerLineId);
   if (!messageId) return;
   await insertSystemLine(transaction, {
     id: messageId,

@@ -6,7 +6,8 @@ import {
   updateMessage,
 } from '../database/message-writes';
 import { getEnvelopePosition } from './envelope-position';
-import { enqueueItem } from './outbox';
+import { deleteRows, enqueueItem, listAllRows } from './outbox';
+import { recordOwnUpdate } from './own-updates';
 import type { PayloadOf } from './payloads';
 import type { Transaction } from './transaction';
 
@@ -19,6 +20,19 @@ export async function requestUnsend(transaction: Transaction, messageId: string)
 
   await updateMessage(database, messageId, { isUnsending: 1 });
   await enqueueItem(transaction, { type: 'unsend', messageId, envelopeId: row.envelopeId });
+}
+
+/** Completes the unsends of messages that the server never acknowledged under the old key. */
+export async function completeQueuedUnsends(transaction: Transaction): Promise<void> {
+  const { database } = transaction;
+  for (const row of await listAllRows(database)) {
+    if (row.item.type !== 'unsend') continue;
+    const { messageId } = row.item;
+    if ((await findMessageRow(database, messageId))?.state !== 'queued') continue;
+    await deleteMessage(database, messageId);
+    await deleteRows(database, [row]);
+    await recordOwnUpdate(transaction, row.item);
+  }
 }
 
 /** Applies the partner's notice, which affects only the partner's own messages. */

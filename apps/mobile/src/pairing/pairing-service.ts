@@ -144,7 +144,9 @@ export class PairingService {
     const context = this.getContext();
     if (conversation) {
       await conversation.runTransaction((transaction) => applyPairUpdate(transaction, pair));
-    } else if (pair && context) {
+    } else if (pair && context && !(await Conversation.isStored(context))) {
+      // A stored conversation is closed while the user's key changes. Replacing it would adopt the
+      // server's partner key without asking.
       this.setConversation(await Conversation.createForPair(context, pair));
     }
   }

@@ -48,6 +48,19 @@ describe('signing out', () => {
   });
 });
 
+test('an account deletion whose response is lost still erases the phone', async ({ couple }) => {
+  const { alice, bob } = couple;
+  await waitUntilSettled(alice, bob);
+  alice.link.dropResponses();
+  const deletion = alice.services.account.deleteAccount();
+  await waitForState(bob.chat.conversation.store, (record) => record.hasEnded);
+
+  alice.link.resetConnections();
+
+  await expect(deletion).rejects.toThrow('no response');
+  await expect.poll(() => alice.device.databaseStorage.files.size).toBe(0);
+});
+
 describe('at launch', () => {
   test('a failed keychain read loses nothing', async ({ couple: { alice } }) => {
     await deliverText(alice, 'hello');

@@ -69,6 +69,12 @@ test('an unread message outlives its timer', async ({ couple: { alice, bob }, en
   expect([alice.getTexts(), bob.getTexts()]).toEqual([[TEXT], [TEXT]]);
 });
 
+test("deleting an unread message starts the sender's timer", async ({ couple: { alice, bob } }) => {
+  await bob.chat.messages.deleteForMe(await deliverText(alice, TEXT));
+
+  await expect.poll(() => alice.getMessages().at(-1).expireAt).toEqual(expect.any(Number));
+});
+
 test('a message keeps its timer while the partner turns it off', async ({ couple }) => {
   const { alice, bob } = couple;
   alice.setOffline(true);
@@ -93,4 +99,5 @@ test('simultaneous timer changes end the same on both phones', async ({ couple }
   const listLines = (client) => client.getMessages().map(({ systemEvent }) => systemEvent);
   expect(getRecord(alice).timer).toEqual(getRecord(bob).timer);
   expect(listLines(alice)).toEqual(listLines(bob));
+  expect(listLines(alice).at(-1).timerSec).toBe(getRecord(alice).timer.timerSec);
 });

@@ -98,6 +98,23 @@ describe.for([
     expect(await alice.waitForMessage({ id })).toMatchObject({ state: 'queued' });
   });
 
+  test('cannot have it adopted while the own key is set up again', async ({ couple, relay }) => {
+    const { alice, bob } = couple;
+    const { partnerKey } = getRecord(alice);
+    const { key } = forgePartnerKey(alice, keyIdIncrement);
+    const { deviceKey, pairing } = alice.session;
+    const { ownKey } = deviceKey.store.getState();
+    deviceKey.store.setState({ ownKey: null });
+    relay.substituteKey(getAccountId(bob), key);
+    await waitForState(pairing.store, ({ status }) => status === 'loading');
+
+    const refresh = pairing.refreshPair();
+    deviceKey.store.setState({ ownKey });
+    await refresh;
+
+    await expect.poll(() => getRecord(alice)).toMatchObject({ partnerKey, pendingPartnerKey: key });
+  });
+
   test('cannot show a message under the verified badge', async ({ couple, relay }) => {
     const { alice, bob } = couple;
     await alice.chat.verification.markVerified(getRecord(alice).partnerKey);

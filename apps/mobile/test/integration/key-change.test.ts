@@ -1,4 +1,4 @@
-import { describe, expect } from 'vitest';
+import { describe, expect, vi } from 'vitest';
 import { HOUR_MS } from '../../src/utils/time';
 import { test, waitForState } from '../support';
 import {
@@ -44,6 +44,26 @@ describe('when the partner reinstalls', () => {
     await acceptNewKey(alice, bob);
 
     await expect.poll(() => bob.getTexts()).toEqual(['hello']);
+  });
+
+  test('a queued message that was unsent is not sent to the new key', async ({ couple }) => {
+    const { alice, bob } = couple;
+    await waitUntilSettled(alice, bob);
+    const { lastSequenceNumber } = getRecord(alice);
+    alice.link.dropRequests();
+    const id = await alice.chat.messages.sendText('oops');
+    await expect.poll(() => getRecord(alice).lastSequenceNumber).toBe(lastSequenceNumber + 1);
+    await reinstallAndSignIn(bob);
+    await alice.chat.messages.unsendMessage(id);
+    const onMessages = vi.fn();
+    bob.chat.delivery.receiver.messagesReceived.subscribe(onMessages);
+
+    alice.link.resetConnections();
+    await acceptNewKey(alice, bob);
+    await waitUntilSettled(alice, bob);
+
+    expect(onMessages).not.toHaveBeenCalled();
+    expect([alice.getTexts(), bob.getMessages()]).toEqual([[], []]);
   });
 
   test("the new phone's messages wait for the acceptance", async ({ couple: { alice, bob } }) => {
