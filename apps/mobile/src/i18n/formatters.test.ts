@@ -1,7 +1,7 @@
 import { createInstance } from 'i18next';
 import { describe, expect, it } from 'vitest';
 import { createFormatters, formatClockDuration } from './formatters';
-import { en } from './locales/en';
+import en from './locales/en.json';
 
 const t = await createInstance().init({ lng: 'en', resources: { en: { translation: en } } });
 const formatters = createFormatters(t, 'en-GB', true);

@@ -1,4 +1,4 @@
-import { DEFAULT_LANGUAGE, type LanguageCode } from './languages';
+import { DEFAULT_LANGUAGE, LANGUAGE_CODES, type LanguageCode } from './languages';
 
 /** Android reports the withdrawn ISO 639 codes `iw` and `in`. All Portuguese gets `pt-BR`. */
 const LANGUAGE_ALIASES: Partial<Record<string, LanguageCode>> = { iw: 'he', in: 'id', pt: 'pt-BR' };
@@ -33,13 +33,12 @@ function parseLanguageTag(tag: string): { language: string; region: string | und
 export function selectLanguage(
   languageTags: readonly string[],
   override: string | null,
-  availableLanguages: readonly LanguageCode[],
 ): LanguageSelection {
   const preferredTags = languageTags.map(parseLanguageTag);
   const [language = DEFAULT_LANGUAGE] = [
     override,
     ...preferredTags.map((tag) => tag.language),
-  ].flatMap((candidate) => availableLanguages.filter((code) => code === candidate));
+  ].flatMap((candidate) => LANGUAGE_CODES.filter((code) => code === candidate));
   const region = preferredTags.find((tag) => tag.language === language)?.region;
   return {
     language,

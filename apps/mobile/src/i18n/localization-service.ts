@@ -9,9 +9,9 @@ import { logError } from '../utils/errors';
 import type { Unsubscribe } from '../utils/store';
 import { createFormatters, type Formatters } from './formatters';
 import { selectLanguage, type LanguageSelection } from './language-matching';
-import { DEFAULT_LANGUAGE, LANGUAGE_CODES, LANGUAGES, type LanguageCode } from './languages';
-import { en } from './locales/en';
-import { TRANSLATION_LOADERS, type TranslationLoaders } from './translation-loaders';
+import { DEFAULT_LANGUAGE, LANGUAGES, type LanguageCode } from './languages';
+import en from './locales/en.json';
+import { TRANSLATION_LOADERS } from './translation-loaders';
 
 const FIRST_STRONG_ISOLATE = '\u2068';
 const POP_DIRECTIONAL_ISOLATE = '\u2069';
@@ -26,18 +26,13 @@ export interface LocalizationState extends LanguageSelection {
 export class LocalizationService {
   readonly i18n: I18n = createInstance();
   readonly store: StoreApi<LocalizationState>;
-  readonly availableLanguages: readonly LanguageCode[];
   private readonly subscriptions: Unsubscribe[];
   private latestUpdateId = 0;
 
   constructor(
     private readonly platform: Pick<Platform, 'deviceLocale' | 'layout'>,
     private readonly preferences: PreferencesService,
-    private readonly loaders: TranslationLoaders = TRANSLATION_LOADERS,
   ) {
-    this.availableLanguages = LANGUAGE_CODES.filter(
-      (code) => code === DEFAULT_LANGUAGE || code in loaders,
-    );
     void this.i18n.init({
       lng: DEFAULT_LANGUAGE,
       fallbackLng: DEFAULT_LANGUAGE,
@@ -67,7 +62,7 @@ export class LocalizationService {
     if (!isLoaded) return;
     const updateId = ++this.latestUpdateId;
     const { languageTags } = this.platform.deviceLocale.getState();
-    const selection = selectLanguage(languageTags, override, this.availableLanguages);
+    const selection = selectLanguage(languageTags, override);
     try {
       await this.loadTranslation(selection.language);
       if (updateId !== this.latestUpdateId) return;
@@ -81,9 +76,10 @@ export class LocalizationService {
   }
 
   private async loadTranslation(language: LanguageCode): Promise<void> {
-    const importTranslation = this.loaders[language];
-    if (!importTranslation || this.i18n.hasResourceBundle(language, 'translation')) return;
-    this.i18n.addResourceBundle(language, 'translation', (await importTranslation()).default);
+    if (language === DEFAULT_LANGUAGE || this.i18n.hasResourceBundle(language, 'translation'))
+      return;
+    const { default: translation } = await TRANSLATION_LOADERS[language]();
+    this.i18n.addResourceBundle(language, 'translation', translation);
   }
 
   private buildState({ language, locale }: LanguageSelection): Omit<LocalizationState, 'isReady'> {

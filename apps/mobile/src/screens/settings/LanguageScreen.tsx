@@ -4,18 +4,18 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { Banner, ChoiceList, Header, ScrollScreen, type Choice } from '../../components';
 import { useLanguage, useLayoutDirection, useServices } from '../../hooks';
-import { LANGUAGES } from '../../i18n/languages';
+import { LANGUAGE_CODES, LANGUAGES } from '../../i18n/languages';
 import { usePreferenceUpdate } from './use-preference-update';
 
 export function LanguageScreen(): ReactElement {
   const { t } = useTranslation();
-  const { preferences, localization } = useServices();
+  const { preferences } = useServices();
   const override = useStore(preferences.store, (state) => state.language);
   const updatePreferences = usePreferenceUpdate();
   const needsRestart = useLanguage().direction !== useLayoutDirection();
   const choices: Choice<string | null>[] = [
     { value: null, label: t('settings.language.system') },
-    ...localization.availableLanguages.map((code) => ({
+    ...LANGUAGE_CODES.map((code) => ({
       value: code,
       label: LANGUAGES[code].nativeName,
     })),
