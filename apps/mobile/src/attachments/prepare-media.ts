@@ -7,7 +7,7 @@ import type { BlobReference } from './blob-encryption';
 import { type ByteSource, createMemorySource, openFileSource } from './byte-source';
 import { removeMetadata } from './metadata/remove-metadata';
 
-/** Even pure noise then takes about 45 KB, which fits in an envelope beside the longest caption. */
+/** A thumbnail must fit in an envelope beside the longest caption. */
 const THUMBNAIL_OPTIONS = { maxDimension: 280, quality: 55 };
 const CONVERSION_OPTIONS = { maxDimension: 4096, quality: 90 };
 

@@ -54,7 +54,7 @@ function LinkRow({ entry }: { entry: LinkEntry }): ReactElement {
           <Icon icon={LinkIcon} size={iconSizes.md} color="textAccent" />
         </View>
         <View style={styles.texts}>
-          <Text weight={500} numberOfLines={2}>
+          <Text weight={500} numberOfLines={1}>
             {entry.value}
           </Text>
           <Text variant="caption" color="textSecondary">

@@ -20,6 +20,7 @@ interface ItemStripProps {
 }
 
 function VideoFrame({ video }: { video: MediaFile }): ReactElement {
+  const styles = useStyles();
   const { platform } = useServices();
   const [thumbnail, setThumbnail] = useState<string>();
   useEffect(() => {
@@ -31,7 +32,9 @@ function VideoFrame({ video }: { video: MediaFile }): ReactElement {
   return (
     <>
       <AttachmentImage thumbnail={thumbnail} resizeMode="cover" />
-      <Icon icon={Play} size={iconSizes.md} color="white" />
+      <View style={styles.play}>
+        <Icon icon={Play} size={iconSizes.sm} color="white" />
+      </View>
     </>
   );
 }
@@ -82,5 +85,6 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surface,
     overflow: 'hidden',
   },
+  play: { padding: spacing.xs, borderRadius: radii.full, backgroundColor: colors.scrim },
   selection: { borderWidth: 2, borderColor: colors.accent, borderRadius: radii.control },
 }));
