@@ -37,7 +37,7 @@ test('Arabic puts the user’s own messages on the left', async ({ couple: { ali
   await alice.sendText('mine');
   await bob.sendText('theirs');
 
-  const ownBox = await getMessage(alice, 'mine').boundingBox();
-  const partnerBox = await getMessage(alice, 'theirs').boundingBox();
+  const ownBox = await getMessage(alice, 'mine').getByText('mine').boundingBox();
+  const partnerBox = await getMessage(alice, 'theirs').getByText('theirs').boundingBox();
   expect(ownBox.x).toBeLessThan(partnerBox.x);
 });
