@@ -1,6 +1,7 @@
 """Checks and stores the submissions of many senders in one transaction."""
 
 from collections.abc import Sequence
+from contextlib import nullcontext
 from datetime import datetime
 from uuid import UUID
 
@@ -8,6 +9,7 @@ from django.db import transaction
 
 from accounts.authentication import require_active_session
 from blobs.services import retain_blob
+from core.database import prepare_statements
 from core.errors import ApiError, ErrorCode
 from envelopes.deletion import Deadlines, shorten_deadlines, unsend_message
 from envelopes.mapping import UNREAD_RETENTION, build_row
@@ -23,14 +25,30 @@ def store_batch(submissions: Sequence[Submission], sent_at: datetime) -> list[Ou
     """Store each submission's envelopes in order, up to its first refusal."""
     senders = load_participants([submission.session_id for submission in submissions])
     batch = Batch(sent_at)
-    with transaction.atomic():
+    with transaction.atomic() if any(map(changes_stored_rows, submissions)) else nullcontext():
         outcomes = [
             batch.add_submission(item, senders.get(item.session_id)) for item in submissions
         ]
-        Envelope.objects.bulk_create(batch.rows)
+        insert_rows(batch.rows)
         if batch.deadlines:
             shorten_deadlines(batch.deadlines)
     return outcomes
+
+
+def changes_stored_rows(submission: Submission) -> bool:
+    return submission.unsend_target_id is not None or any(
+        envelope.blob_key or envelope.expirations for envelope in submission.envelopes
+    )
+
+
+def insert_rows(rows: list[Envelope]) -> None:
+    """Insert all rows or none."""
+    with prepare_statements():
+        if len(rows) == 1:
+            # Unlike `bulk_create`, this takes no round trips for BEGIN and COMMIT.
+            rows[0].save(force_insert=True)
+        else:
+            Envelope.objects.bulk_create(rows)
 
 
 def require_current_keys(envelope: OutgoingEnvelope, sender: Participant) -> None:

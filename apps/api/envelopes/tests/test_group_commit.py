@@ -1,11 +1,13 @@
 import asyncio
+from unittest.mock import patch
 
-from django.db import connection
+import pytest
+from django.db import DataError, connection
 from django.utils import timezone
 
 from envelopes.batch import store_batch
 from envelopes.models import Envelope
-from envelopes.submissions import parse_send
+from envelopes.submissions import parse_send, parse_unsend
 from envelopes.writer import EnvelopeWriter
 from testing.envelopes import build_envelope
 from testing.factories import create_pair, create_user
@@ -40,6 +42,25 @@ def test_batch_takes_one_check_and_one_insert(transactional_db, django_assert_ma
 
     statements = [query["sql"].split()[0] for query in queries.captured_queries]
     assert [item for item in statements if item not in {"BEGIN", "COMMIT"}] == ["SELECT", "INSERT"]
+
+
+def test_single_envelope_opens_no_transaction(alice, pair, django_assert_num_queries):
+    submission = build_submission(alice, build_envelope(pair, 1))
+
+    with django_assert_num_queries(2):
+        store_batch([submission], timezone.now())
+
+
+def test_failed_insert_rolls_back_an_unsend(alice, pair):
+    message = build_envelope(pair, 1)
+    store_batch([build_submission(alice, message)], timezone.now())
+    notice = build_envelope(pair, 2) | {"kind": "unsend"}
+    unsend = parse_unsend(alice.session.id, {"targetEnvelopeId": message["id"], "envelope": notice})
+
+    with patch("envelopes.batch.insert_rows", side_effect=DataError), pytest.raises(DataError):
+        store_batch([unsend], timezone.now())
+
+    assert Envelope.objects.get().kind == "message"
 
 
 def test_submission_that_aborts_the_transaction_fails_alone(alice, pair):
