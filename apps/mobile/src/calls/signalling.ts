@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { Conversation } from '../messaging/conversation';
 import { enqueuePayload } from '../messaging/outbox';
+import { prepareBatch } from '../messaging/outbox-encryption';
 import type { Receiver } from '../messaging/receiver';
 import type { Clock } from '../platform/clock';
 import { logError } from '../utils/errors';
@@ -90,10 +91,13 @@ export class Signalling {
   private async enqueueSignals(): Promise<void> {
     if (this.outgoingSignals.length === 0) return;
     const enqueuedCount = await this.conversation.runTransaction(async (transaction) => {
-      for (const { callId, signal } of this.outgoingSignals) {
+      const signals = [...this.outgoingSignals];
+      for (const { callId, signal } of signals) {
         await enqueuePayload(transaction, { type: 'callSignal', callId, signal });
       }
-      return this.outgoingSignals.length;
+      // Encrypting here saves the sender a disk sync before it transmits.
+      await prepareBatch(transaction, this.conversation.getSessionKey());
+      return signals.length;
     });
     this.outgoingSignals.splice(0, enqueuedCount);
   }

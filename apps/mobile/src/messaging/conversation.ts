@@ -15,7 +15,7 @@ import { Mutex } from '../utils/mutex';
 import { type ConversationRecord, createConversationRecord } from './conversation-record';
 import { applyOwnKeyChange } from './key-change';
 import { assertValidPartnerKey } from './pair-updates';
-import { ServerClock } from './server-clock';
+import { areSnapshotsEquivalent, ServerClock } from './server-clock';
 import { Transaction } from './transaction';
 
 export interface ConversationContext {
@@ -99,9 +99,9 @@ export class Conversation {
         const now = this.serverClock.getTime();
         const transaction = new Transaction(database, this.accountId, now, this.store.getState());
         const result = await work(transaction);
-        const clockSnapshot = this.serverClock.takeSnapshot();
-        await saveFields(database, 'conversation', { ...transaction.recordChanges, clockSnapshot });
-        return { result, transaction, changedIds: await takeChangedMessageIds(database) };
+        const changedIds = await takeChangedMessageIds(database);
+        await this.saveRecord(transaction, changedIds);
+        return { result, transaction, changedIds };
       });
 
       this.store.setState(outcome.transaction.record, true);
@@ -127,5 +127,19 @@ export class Conversation {
 
   stop(): void {
     this.isStopped = true;
+  }
+
+  /** Writes nothing when nothing changed, because a commit with no write needs no disk sync. */
+  private async saveRecord(
+    transaction: Transaction,
+    changedIds: ReadonlySet<string>,
+  ): Promise<void> {
+    const clockSnapshot = this.serverClock.takeSnapshot();
+    const hasChanges = changedIds.size > 0 || Object.keys(transaction.recordChanges).length > 0;
+    if (!hasChanges && areSnapshotsEquivalent(clockSnapshot, transaction.record.clockSnapshot)) {
+      return;
+    }
+    transaction.updateRecord({ clockSnapshot });
+    await saveFields(transaction.database, 'conversation', transaction.recordChanges);
   }
 }

@@ -72,7 +72,8 @@ export async function prepareBatch(
   transaction: Transaction,
   sessionKey: Uint8Array,
 ): Promise<EncryptedRow[]> {
-  const { database } = transaction;
+  const { database, record } = transaction;
+  if (record.pendingPartnerKey || record.hasEnded) return [];
   const batch = await listEncryptedRows(database);
   if (batch.length > 0) return batch;
 

@@ -58,11 +58,9 @@ export class Sender {
   /** Returns false when nothing was ready to send. Rejects when the batch must be retried. */
   async sendNextBatch(): Promise<boolean> {
     const { conversation } = this;
-    const batch = await conversation.runTransaction((transaction) => {
-      const { pendingPartnerKey, hasEnded } = transaction.record;
-      if (pendingPartnerKey || hasEnded) return [];
-      return prepareBatch(transaction, conversation.getSessionKey());
-    });
+    const batch = await conversation.runTransaction((transaction) =>
+      prepareBatch(transaction, conversation.getSessionKey()),
+    );
     if (batch.length === 0) return false;
 
     const response = await this.transmitBatch(batch);

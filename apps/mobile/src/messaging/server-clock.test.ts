@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { DAY_MS } from '../utils/time';
-import { ServerClock } from './server-clock';
+import { areSnapshotsEquivalent, ServerClock } from './server-clock';
 
 const START_TIME = Date.UTC(2027, 0, 8);
 
@@ -45,5 +45,18 @@ describe('ServerClock', () => {
   it('resumes from the snapshot when the clock was set back while the app was closed', () => {
     const { serverClock } = createClocks({ offsetMs: 0, time: START_TIME + DAY_MS });
     expect(serverClock.getTime()).toBe(START_TIME + DAY_MS);
+  });
+});
+
+describe('areSnapshotsEquivalent', () => {
+  const snapshot = { offsetMs: 0, time: START_TIME };
+
+  it.each([
+    ['under a second later', { time: START_TIME + 999 }, true],
+    ['a second later', { time: START_TIME + 1000 }, false],
+    ['a second earlier', { time: START_TIME - 1000 }, false],
+    ['with another offset', { offsetMs: 1 }, false],
+  ])('compares with a snapshot %s', (_name, changes, expected) => {
+    expect(areSnapshotsEquivalent(snapshot, { ...snapshot, ...changes })).toBe(expected);
   });
 });

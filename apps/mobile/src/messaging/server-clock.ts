@@ -10,6 +10,11 @@ export interface ClockSnapshot {
   time: number;
 }
 
+/** Returns whether clocks restored from the two snapshots would agree within TOLERANCE_MS. */
+export function areSnapshotsEquivalent(first: ClockSnapshot, second: ClockSnapshot): boolean {
+  return first.offsetMs === second.offsetMs && Math.abs(first.time - second.time) < TOLERANCE_MS;
+}
+
 /** Estimates the server's time. Setting the phone's clock back does not turn the estimate back. */
 export class ServerClock {
   private offsetMs: number;
