@@ -79,9 +79,11 @@ export function advanceChain(
   for (let step = 1; step < stepCount; step++) {
     chainKey = hmac(sha256, chainKey, CHAIN_KEY_INPUT);
   }
-  const nextChainKey = encodeBase64(hmac(sha256, chainKey, CHAIN_KEY_INPUT));
+  // Keying is half of an HMAC's cost, so both outputs share it.
+  const keyedHmac = hmac.create(sha256, chainKey);
+  const nextChainKey = encodeBase64(keyedHmac.clone().update(CHAIN_KEY_INPUT).digest());
   return {
-    messageKey: hmac(sha256, chainKey, MESSAGE_KEY_INPUT),
+    messageKey: keyedHmac.update(MESSAGE_KEY_INPUT).digest(),
     chain: { chainId: chain.chainId, chainKey: nextChainKey, sequenceNumber },
   };
 }
