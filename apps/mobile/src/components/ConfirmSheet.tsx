@@ -26,7 +26,7 @@ export function ConfirmSheet({
   ...props
 }: ConfirmSheetProps): ReactElement {
   const { t } = useTranslation();
-  const confirmation = useAsyncAction('Confirmed action', async () => {
+  const confirmation = useAsyncAction('confirmAction', async () => {
     await onConfirm();
     onClose();
   });

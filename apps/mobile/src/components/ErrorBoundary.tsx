@@ -31,7 +31,7 @@ export class ErrorBoundary extends Component<{ children: ReactNode }, ErrorBound
   }
 
   override componentDidCatch(error: unknown): void {
-    logError('Rendering', error);
+    logError('render', error);
   }
 
   override render(): ReactNode {

@@ -1,6 +1,9 @@
 export { announceText, useAnnouncement } from './use-announcement';
 export { useAsyncAction } from './use-async-action';
 export { useBackButton } from './use-back-button';
+export { useConversation, useHasEnded, useHasPartner, usePartner } from './use-conversation';
+export { useErrorFormatter } from './use-error-formatter';
+export { useIsShortScreen } from './use-is-short-screen';
 export {
   useFormatters,
   useLanguage,
@@ -9,7 +12,8 @@ export {
 } from './use-localization';
 export { useNow } from './use-now';
 export { useOptionalStore } from './use-optional-store';
-export { usePartner } from './use-partner';
 export { usePermissionRequest } from './use-permission-request';
+export { useRejectionToast } from './use-rejection-toast';
 export { useChat, useServices, useServiceScopes, useSession } from './use-services';
-export { useIsShortScreen } from './use-is-short-screen';
+export { useCopyText, useOpenUrl } from './use-system-actions';
+export { useIsAppActive, useIsCallOnScreen, useIsScreenVisible } from './use-visibility';

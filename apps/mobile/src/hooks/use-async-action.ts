@@ -1,6 +1,5 @@
+import { useErrorFormatter } from './use-error-formatter';
 import { useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { getErrorText } from '../i18n/error-text';
 import { logError } from '../utils/errors';
 
 export interface AsyncAction<Args extends unknown[]> {
@@ -18,7 +17,7 @@ export function useAsyncAction<Args extends unknown[]>(
   action: (...args: Args) => Promise<unknown>,
   onError?: (errorText: string, error: unknown) => void,
 ): AsyncAction<Args> {
-  const { t } = useTranslation();
+  const formatError = useErrorFormatter();
   const isRunningRef = useRef(false);
   const [isPending, setIsPending] = useState(false);
   const [errorText, setErrorText] = useState<string | null>(null);
@@ -32,7 +31,7 @@ export function useAsyncAction<Args extends unknown[]>(
       await action(...args);
     } catch (error) {
       logError(operation, error);
-      const text = getErrorText(t, error);
+      const text = formatError(error);
       setErrorText(text);
       onError?.(text, error);
     } finally {

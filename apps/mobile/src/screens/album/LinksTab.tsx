@@ -5,12 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon, IconButton, Text, Touchable } from '../../components';
 import type { Message } from '../../database/message';
-import { useServices } from '../../hooks';
+import { useOpenUrl } from '../../hooks';
 import { useAppNavigation } from '../../navigation/routes';
 import { findLinks, type Link } from '../../search/links';
 import type { ChatServices } from '../../services';
 import { createThemedStyles, iconSizes, radii, sizes, spacing } from '../../theme';
-import { useRejectionToast } from '../attachments/use-attachment-error-text';
 import { AlbumList } from './AlbumList';
 import { useDateText } from './use-date-text';
 
@@ -39,15 +38,14 @@ function LinkRow({ entry }: { entry: LinkEntry }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useAppNavigation();
-  const { externalApps } = useServices().platform;
-  const showRejection = useRejectionToast();
+  const openUrl = useOpenUrl();
   const dateText = useDateText(entry.sentAt);
   return (
     <View style={styles.row}>
       <Touchable
         role="link"
         feedback="highlight"
-        onPress={() => showRejection('openLink', externalApps.openUrl(entry.href))}
+        onPress={() => openUrl(entry.href)}
         style={styles.link}
       >
         <View style={styles.tile}>

@@ -1,18 +1,14 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { useOptionalStore, useServiceScopes } from '../../hooks';
+import { useIsCallOnScreen, useServices } from '../../hooks';
 import { ThemeProvider } from '../../theme';
 import { LockScreen } from './LockScreen';
 
 /** Covers `children` while the app is locked. They stay mounted, so nothing in progress is lost. */
 export function AppLockLayer({ children }: { children: ReactNode }): ReactElement {
-  const { services, chat } = useServiceScopes();
-  const isLocked = useStore(services.appLock.store, (state) => state.isLocked);
-  const isCallOnScreen = useOptionalStore(
-    chat?.calls.store,
-    (state) => state.call !== null && !state.isMinimized,
-  );
+  const isLocked = useStore(useServices().appLock.store, (state) => state.isLocked);
+const isCallOnScreen = useIsCallOnScreen();
   return (
     <View style={styles.fill}>
       <View
@@ -25,7 +21,7 @@ export function AppLockLayer({ children }: { children: ReactNode }): ReactElemen
       {isLocked && (
         <View style={StyleSheet.absoluteFill}>
           <ThemeProvider name="brand">
-            <LockScreen isCovered={isCallOnScreen === true} />
+            <LockScreen isCovered={isCallOnScreen} />
           </ThemeProvider>
         </View>
       )}

@@ -24,9 +24,9 @@ export function AppLockRows(): ReactElement {
     return valueMs === 0 ? t('lock.immediately') : formatDuration(valueMs);
   }
 
-  const lockChange = useAsyncAction('Changing the app lock', setLockEnabled, showErrorToast);
+  const lockChange = useAsyncAction('setLockEnabled', setLockEnabled, showErrorToast);
   const delayChange = useAsyncAction(
-    'Changing the lock delay',
+    'setLockDelay',
     (valueMs: number) => appLock.setDelay(valueMs),
     showErrorToast,
   );

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard } from 'react-native';
 import { useStore } from 'zustand';
 import { Button, EmptyState, ErrorText, ScrollScreen } from '../../components';
-import { useAsyncAction, useBackButton, useServices } from '../../hooks';
+import { useAsyncAction, useBackButton, useIsAppActive, useServices } from '../../hooks';
 
 interface LockScreenProps {
   /** True while a call is on screen, which the system prompt must not cover. */
@@ -14,11 +14,11 @@ interface LockScreenProps {
 export function LockScreen({ isCovered }: LockScreenProps): ReactElement {
   const { t } = useTranslation();
   const { appLock, platform } = useServices();
-  const isActive = useStore(platform.appState, (state) => state.status === 'active');
+  const isActive = useIsAppActive();
   const isDeviceLocked = useStore(platform.deviceAuthentication.deviceLock).isLocked;
   const [hasFailed, setHasFailed] = useState(false);
   const hasPromptedRef = useRef(false);
-  const unlocking = useAsyncAction('Unlocking', async () => {
+  const unlocking = useAsyncAction('unlockApp', async () => {
     setHasFailed((await appLock.unlockApp(t('lock.prompt'))) === 'failed');
   });
 

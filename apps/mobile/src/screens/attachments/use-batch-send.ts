@@ -1,7 +1,5 @@
-import { useState } from 'react';
 import type { SendOptions } from '../../attachments/attachment-sender';
 import { useAsyncAction } from '../../hooks';
-import { useAttachmentErrorText } from './use-attachment-error-text';
 
 interface Batch<Item> {
   items: Item[];
@@ -19,12 +17,9 @@ export interface BatchSend {
 }
 
 export function useBatchSend<Item>({ items, options, ...batch }: Batch<Item>): BatchSend {
-  const getAttachmentErrorText = useAttachmentErrorText();
-  const [errorText, setErrorText] = useState<string | null>(null);
-
+  
   async function sendItems(): Promise<void> {
-    setErrorText(null);
-    for (const [index, item] of items.entries()) {
+        for (const [index, item] of items.entries()) {
       // The caption goes with the last item, so it ends up below the others and survives a failure.
       const isLast = index === items.length - 1;
       await batch.sendItem(item, isLast ? options : {});
@@ -33,8 +28,6 @@ export function useBatchSend<Item>({ items, options, ...batch }: Batch<Item>): B
     batch.onComplete();
   }
 
-  const { run, isPending } = useAsyncAction('sendAttachments', sendItems, (_, error) =>
-    setErrorText(getAttachmentErrorText(error)),
-  );
+  const { run, isPending, errorText } = useAsyncAction('sendAttachments', sendItems);
   return { sendItems: run, isSending: isPending, errorText };
 }

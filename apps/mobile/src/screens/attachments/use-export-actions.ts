@@ -4,14 +4,12 @@ import { showErrorToast, showToast } from '../../components';
 import type { AttachmentMessage } from '../../database/attachment-queries';
 import { useAsyncAction, useChat, usePermissionRequest, useServices } from '../../hooks';
 import type { AsyncAction } from '../../hooks/use-async-action';
-import { useAttachmentErrorText } from './use-attachment-error-text';
 
 /** Opens the share sheet, which for a file counts as reading it. */
 export function useShareAction(message: AttachmentMessage): AsyncAction<[]> {
   const { fileExporter } = useServices().platform;
   const { attachments, readTracker } = useChat();
-  const getAttachmentErrorText = useAttachmentErrorText();
-
+  
   async function shareCopy(path: string): Promise<void> {
     await readTracker.markOpened(message);
     await fileExporter.shareFile(path, message.attachment.mimeType);
@@ -20,7 +18,7 @@ export function useShareAction(message: AttachmentMessage): AsyncAction<[]> {
   return useAsyncAction(
     'shareAttachment',
     () => attachments.storage.copies.runWithCopy(message, shareCopy),
-    (_, error) => showErrorToast(getAttachmentErrorText(error)),
+    showErrorToast,
   );
 }
 
@@ -31,8 +29,7 @@ export function useSaveAction(
   const { fileExporter } = useServices().platform;
   const { copies } = useChat().attachments.storage;
   const { requestPermission, permissionSheet } = usePermissionRequest();
-  const getAttachmentErrorText = useAttachmentErrorText();
-
+  
   async function saveToGallery(): Promise<void> {
     if (!(await requestPermission('photoLibraryAdd'))) return;
     const type = message.type === 'video' ? 'video' : 'image';
@@ -40,8 +37,7 @@ export function useSaveAction(
     showToast(t('media.saved'));
   }
 
-  const action = useAsyncAction('saveToGallery', saveToGallery, (_, error) =>
-    showErrorToast(getAttachmentErrorText(error)),
+  const action = useAsyncAction('saveToGallery', saveToGallery, showErrorToast,
   );
   return { ...action, permissionSheet };
 }

@@ -6,8 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { getTransferStatus, type TransferStatus } from '../../attachments/transfer-status';
 import type { AttachmentMessage } from '../../database/attachment-queries';
-import { useChat, useFormatters, useServices } from '../../hooks';
-import { useAttachmentErrorText, useRejectionToast } from './use-attachment-error-text';
+import { useChat, useErrorFormatter, useFormatters, useRejectionToast, useServices } from '../../hooks';
 
 export interface TransferAction {
   icon: LucideIcon;
@@ -54,7 +53,7 @@ function useTransferAction(id: string, status: TransferStatus): TransferAction |
 export function useTransfer(message: AttachmentMessage): Transfer {
   const { t } = useTranslation();
   const { formatSize } = useFormatters();
-  const getAttachmentErrorText = useAttachmentErrorText();
+  const formatError = useErrorFormatter();
   const isWifi = useStore(useServices().platform.network, (network) => network.isWifi);
   const activity = useStore(useChat().attachments.transfers.store, (state) => state[message.id]);
   const status = getTransferStatus(message, isWifi, activity);
@@ -63,7 +62,7 @@ export function useTransfer(message: AttachmentMessage): Transfer {
   function getProblemText(): string | null {
     if (status === 'unavailable') return t('media.errors.unavailable');
     if (status !== 'notSent' && status !== 'downloadFailed') return null;
-    if (activity?.error) return getAttachmentErrorText(activity.error);
+    if (activity?.error) return formatError(activity.error);
     return status === 'downloadFailed' ? t('media.errors.downloadFailed') : null;
   }
 

@@ -7,10 +7,9 @@ import Video from 'lucide-react-native/icons/video';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Message, SystemEvent } from '../../database/message';
-import { useChat, useFormatters } from '../../hooks';
+import { useChat, useFormatters, useHasEnded } from '../../hooks';
 import { SECOND_MS } from '../../utils/time';
 import { SystemLine } from '../chat/list/SystemLine';
-import { useHasEnded } from '../chat/use-has-ended';
 
 type CallSummary = Extract<SystemEvent, { type: 'call' }>;
 

@@ -4,7 +4,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { Screen } from '../../components';
 import type { Message } from '../../database/message';
-import { useServices } from '../../hooks';
+import { useHasEnded, useServices } from '../../hooks';
 import type { ScreenProps } from '../../navigation/routes';
 import { durations } from '../../theme';
 import { Composer } from './composer/Composer';
@@ -14,7 +14,6 @@ import { MessageList, type MessageListHandle } from './list/MessageList';
 import { PartnerLeftFooter } from './PartnerLeftFooter';
 import { MessageSheets, type MessageSheetName } from './sheet/MessageSheets';
 import { UnsendRefusedSheet } from './UnsendRefusedSheet';
-import { useHasEnded } from './use-has-ended';
 import { useNewMessageAnnouncements } from './use-new-message-announcements';
 import { useTrackedMessage } from './use-tracked-message';
 

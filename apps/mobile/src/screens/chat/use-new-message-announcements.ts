@@ -1,15 +1,13 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { announceText, useChat, useFormatters, useServices, usePartner } from '../../hooks';
-import { useAppNavigation } from '../../navigation/routes';
+import { announceText, useChat, useFormatters, useIsScreenVisible, usePartner } from '../../hooks';
 import { describeMessage } from './message-text';
 
 /** Has the screen reader speak each message that arrives while the chat is showing. */
 export function useNewMessageAnnouncements(): void {
   const { t } = useTranslation();
   const { timeline } = useChat();
-  const { appLock } = useServices();
-  const navigation = useAppNavigation();
+  const isChatVisible = useIsScreenVisible();
   const formatters = useFormatters();
   const partnerLabel = usePartner().name;
 
@@ -17,7 +15,7 @@ export function useNewMessageAnnouncements(): void {
     () =>
       timeline.store.subscribe(({ messages, hasNewer, unreadCount }, previous) => {
         const count = unreadCount - previous.unreadCount;
-        if (count <= 0 || !navigation.isFocused() || appLock.store.getState().isLocked) return;
+        if (count <= 0 || !isChatVisible) return;
         const latest = messages.filter(({ fromMe, type }) => !fromMe && type !== 'system').at(-1);
         announceText(
           latest && count === 1 && !hasNewer
@@ -25,6 +23,6 @@ export function useNewMessageAnnouncements(): void {
             : t('chat.unreadCount', { count }),
         );
       }),
-    [t, timeline, appLock, navigation, formatters, partnerLabel],
+    [t, timeline, isChatVisible, formatters, partnerLabel],
   );
 }

@@ -1,10 +1,9 @@
 import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 import { Button, ErrorText, Row, Sheet, Spinner, SwitchRow } from '../../components';
 import type { HistorySize } from '../../database/history-queries';
-import { useAsyncAction, useChat, useFormatters, usePartner } from '../../hooks';
+import { useAsyncAction, useChat, useConversation, useFormatters, usePartner } from '../../hooks';
 import { useAppNavigation } from '../../navigation/routes';
 import { spacing } from '../../theme';
 import { logRejection } from '../../utils/errors';
@@ -58,7 +57,7 @@ export function ApprovalSheet({ isOpen, onClose, onDecline }: ApprovalSheetProps
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { name } = usePartner();
-  const isVerified = useStore(useChat().conversation.store, (record) => record.isPartnerVerified);
+  const isVerified = useConversation((record) => record.isPartnerVerified);
 
   function openSafetyCode(): void {
     onClose();

@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { Banner } from '../../components';
-import { useChat, usePartner } from '../../hooks';
+import { useChat, useConversation, usePartner } from '../../hooks';
 import { ApprovalSheet } from './ApprovalSheet';
 import { EndedBanner } from './EndedBanner';
 import { TransferProgress } from './TransferProgress';
@@ -32,8 +32,8 @@ function RequestBanner({ onDecline }: { onDecline: () => void }): ReactElement {
 /** The transfer as the phone that holds the history shows it. */
 export function ExportBanner(): ReactElement | null {
   const { t } = useTranslation();
-  const { conversation, history } = useChat();
-  const transfer = useStore(conversation.store, (record) => record.historyExport);
+  const { history } = useChat();
+  const transfer = useConversation((record) => record.historyExport);
   const error = useStore(history.exporter.store, (state) => state.error);
   const closeTransfer = useCloseTransfer('historyExport');
 

@@ -1,13 +1,10 @@
 import type { ReactElement } from 'react';
-import { useStore } from 'zustand';
-import { useChat } from '../../hooks';
+import { useConversation } from '../../hooks';
 import { ExportBanner } from './ExportBanner';
 import { ImportBanner } from './ImportBanner';
 
 export function useHasHistoryBanner(): boolean {
-  return useStore(
-    useChat().conversation.store,
-    (record) => record.historyImport !== null || record.historyExport !== null,
+  return useConversation((record) => record.historyImport !== null || record.historyExport !== null,
   );
 }
 

@@ -5,8 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { AttachmentError } from '../../attachments/attachment-error';
 import { Banner, ProgressBar } from '../../components';
 import type { HistoryPull } from '../../history/history-payloads';
-import { useFormatters } from '../../hooks';
-import { useAttachmentErrorText } from '../attachments/use-attachment-error-text';
+import { useErrorFormatter, useFormatters } from '../../hooks';
 
 interface TransferProgressProps {
   title: string;
@@ -26,7 +25,7 @@ export function TransferProgress({
 }: TransferProgressProps): ReactElement {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
-  const getAttachmentErrorText = useAttachmentErrorText();
+  const formatError = useErrorFormatter();
 
   if (error) {
     const isDamaged = error instanceof AttachmentError && error.code === 'blob_corrupted';
@@ -34,7 +33,7 @@ export function TransferProgress({
       <Banner
         icon={CircleAlert}
         tone="warning"
-        text={isDamaged ? t('history.damaged') : getAttachmentErrorText(error)}
+        text={isDamaged ? t('history.damaged') : formatError(error)}
         action={{ label: t('common.retry'), onPress: onRetry }}
         onClose={onCancel}
       />

@@ -1,11 +1,10 @@
 import { type ReactElement, useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 import { Header, Screen, showToast } from '../../components';
 import { loadMediaAround } from '../../database/album-queries';
 import { hasLocalFile } from '../../database/attachment';
 import type { AttachmentMessage } from '../../database/attachment-queries';
-import { useChat, useServices } from '../../hooks';
+import { useChat, useIsScreenVisible } from '../../hooks';
 import type { ScreenProps } from '../../navigation/routes';
 import { createThemedStyles } from '../../theme';
 import { logRejection } from '../../utils/errors';
@@ -18,13 +17,6 @@ import { MediaPager } from './MediaPager';
 import { ViewerPage } from './ViewerPage';
 import { ViewerToolbars } from './ViewerToolbars';
 
-/** A download can finish behind the lock screen, where the user does not see it. */
-function useIsAppVisible(): boolean {
-  const { platform, appLock } = useServices();
-  const isActive = useStore(platform.appState, ({ status }) => status === 'active');
-  const isLocked = useStore(appLock.store, (state) => state.isLocked);
-  return isActive && !isLocked;
-}
 
 function useReadReceipt(shownMessage: AttachmentMessage | undefined): void {
   const { readTracker } = useChat();
@@ -37,7 +29,8 @@ export function MediaViewerScreen({ navigation, route }: ScreenProps<'MediaViewe
   const { t } = useTranslation();
   const styles = useStyles();
   const { database } = useChat().conversation;
-  const isAppVisible = useIsAppVisible();
+  // A download can finish behind the lock screen or a call, where the user does not see it.
+const isVisible = useIsScreenVisible();
   const [page, setPage] = useState({ messageId: route.params.messageId, index: 0 });
   const [showsToolbars, setShowsToolbars] = useState(true);
 
@@ -52,8 +45,8 @@ export function MediaViewerScreen({ navigation, route }: ScreenProps<'MediaViewe
   const isRemoved = messages !== undefined && current === undefined;
 
   const video = current?.type === 'video' && hasLocalFile(current.attachment) ? current : null;
-  const playback = useVideoPlayback(useDecryptedUri(video).uri, { startsPlaying: isAppVisible });
-  useReadReceipt(isAppVisible && (!video || playback.view) ? current : undefined);
+  const playback = useVideoPlayback(useDecryptedUri(video).uri, { startsPlaying: isVisible });
+  useReadReceipt(isVisible && (!video || playback.view) ? current : undefined);
 
   useEffect(() => {
     if (!isRemoved) return;

@@ -1,3 +1,4 @@
+import { useErrorFormatter } from '../../hooks';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -6,7 +7,6 @@ import { hasLocalFile } from '../../database/attachment';
 import type { AttachmentMessage } from '../../database/attachment-queries';
 import { AttachmentImage } from '../attachments/AttachmentImage';
 import { TransferOverlay } from '../attachments/TransferOverlay';
-import { useAttachmentErrorText } from '../attachments/use-attachment-error-text';
 import { useDecryptedUri } from '../attachments/use-decrypted-uri';
 import { useTransfer } from '../attachments/use-transfer';
 
@@ -22,7 +22,7 @@ interface ViewerPageProps {
 
 export function ViewerPage({ message, isCurrent, videoView }: ViewerPageProps): ReactElement {
   const { t } = useTranslation();
-  const getAttachmentErrorText = useAttachmentErrorText();
+  const formatError = useErrorFormatter();
   const transfer = useTransfer(message);
   const isPhoto = message.type === 'image';
   const needsCopy = hasLocalFile(message.attachment) && (isPhoto || isCurrent);
@@ -30,7 +30,7 @@ export function ViewerPage({ message, isCurrent, videoView }: ViewerPageProps): 
   const [isUndecodable, setIsUndecodable] = useState(false);
 
   function getProblemText(): string | null {
-    if (error) return getAttachmentErrorText(error);
+    if (error) return formatError(error);
     return isUndecodable ? t('media.errors.cannotOpen') : transfer.problemText;
   }
 

@@ -18,7 +18,7 @@ export function DeliverySettingRows(): ReactElement[] {
   const { push } = useServices().platform;
   const [grants] = useSystemSetting(readSettings);
   const { run: openSetting } = useAsyncAction(
-    'Opening a system setting',
+    'openDeliverySetting',
     (setting: DeliverySetting) => push.openDeliverySetting(setting),
     showErrorToast,
   );

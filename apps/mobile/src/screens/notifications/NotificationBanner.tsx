@@ -22,7 +22,7 @@ export function NotificationBanner(): ReactElement | null {
     // Android reports a blocked permission as requestable until it has been requested.
     if (result === 'blocked') await permissions.openSettings();
   }
-  const { run } = useAsyncAction('Enabling notifications', enableNotifications, showErrorToast);
+  const { run } = useAsyncAction('enableNotifications', enableNotifications, showErrorToast);
 
   if (status === null || status === 'granted') return null;
   return (

@@ -1,9 +1,8 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useStore } from 'zustand';
 import { ConfirmSheet, Logo, Text } from '../../components';
-import { useChat, usePartner, useServices } from '../../hooks';
+import { useConversation, useHasEnded, usePartner, useServices } from '../../hooks';
 import { isPromptDue, markPromptAnswered } from '../../notifications/permission-prompt';
 import {
   AVATAR_RADIUS_RATIO,
@@ -45,19 +44,18 @@ function SampleNotification(): ReactElement {
 export function NotificationPrompt(): ReactElement {
   const { t } = useTranslation();
   const { platform } = useServices();
-  const { store } = useChat().conversation;
-  const pairId = useStore(store, (record) => record.pairId);
-  const hasEnded = useStore(store, (record) => record.hasEnded);
+  const pairId = useConversation((record) => record.pairId);
+  const hasEnded = useHasEnded();
   const { name } = usePartner();
   const [isDue, setIsDue] = useState(false);
 
   useEffect(() => {
-    logRejection('Checking the notification prompt', isPromptDue(platform, pairId).then(setIsDue));
+    logRejection('isPromptDue', isPromptDue(platform, pairId).then(setIsDue));
   }, [platform, pairId]);
 
   function handleClose(): void {
     setIsDue(false);
-    logRejection('Saving the notification answer', markPromptAnswered(platform, pairId));
+    logRejection('markPromptAnswered', markPromptAnswered(platform, pairId));
   }
 
   return (

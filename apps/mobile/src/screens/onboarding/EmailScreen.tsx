@@ -12,7 +12,7 @@ export function EmailScreen({ navigation }: ScreenProps<'Email'>): ReactElement 
   const [input, setInput] = useState('');
   const [isInvalid, setIsInvalid] = useState(false);
 
-  const submission = useAsyncAction('Requesting a sign-in code', async () => {
+  const submission = useAsyncAction('requestCode', async () => {
     const email = parseEmail(input);
     setIsInvalid(email === null);
     if (email === null) return;

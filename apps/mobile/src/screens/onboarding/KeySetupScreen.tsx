@@ -4,16 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { Button, EmptyState, ProgressBar, ScrollScreen } from '../../components';
-import { useAnnouncement, useSession } from '../../hooks';
-import { getErrorText } from '../../i18n/error-text';
+import { useAnnouncement, useErrorFormatter, useSession } from '../../hooks';
 
 const PROGRESS_BY_STATUS = { checking: 0.2, generating: 0.5, uploading: 0.8, ready: 1 };
 
 export function KeySetupScreen(): ReactElement {
   const { t } = useTranslation();
-  const { deviceKey } = useSession();
+  const formatError = useErrorFormatter();
+const { deviceKey } = useSession();
   const { status, error } = useStore(deviceKey.store);
-  useAnnouncement(status === 'failed' ? getErrorText(t, error) : null);
+  useAnnouncement(status === 'failed' ? formatError(error) : null);
 
   if (status === 'failed') {
     return (
@@ -25,7 +25,7 @@ export function KeySetupScreen(): ReactElement {
           icon={KeyRound}
           isError
           title={t('onboarding.keys.failedTitle')}
-          body={getErrorText(t, error)}
+          body={formatError(error)}
         />
       </ScrollScreen>
     );

@@ -40,7 +40,7 @@ function ResendButton({ email, onResent }: { email: string; onResent: () => void
     showToast(t('onboarding.code.resent'));
     onResent();
   }
-  const resending = useAsyncAction('Resending the sign-in code', resendCode, showErrorToast);
+  const resending = useAsyncAction('resendCode', resendCode, showErrorToast);
 
   return (
     <Button

@@ -33,7 +33,7 @@ export function useCodeEntry({
   const { haptics } = useServices().platform;
   const [code, setCode] = useState('');
   const [isRefused, setIsRefused] = useState(false);
-  const submission = useAsyncAction('Submitting a code', submitCode, (_errorText, error) => {
+  const submission = useAsyncAction('submitCode', submitCode, (_errorText, error) => {
     haptics.playEffect('error');
     setIsRefused(
       hasErrorCode(

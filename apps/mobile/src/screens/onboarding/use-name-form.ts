@@ -20,7 +20,7 @@ export function useNameForm(onSaved?: () => void): NameForm {
   const [isSubmitted, setIsSubmitted] = useState(false);
   const name = parseName(input);
 
-  const saving = useAsyncAction('Saving the name', async () => {
+  const saving = useAsyncAction('saveName', async () => {
     setIsSubmitted(true);
     if (name === null) return;
     await profile.updateProfile({ name });

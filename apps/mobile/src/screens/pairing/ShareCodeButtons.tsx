@@ -1,23 +1,18 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button, showErrorToast, showToast } from '../../components';
-import { useAsyncAction, useIsShortScreen, useServices } from '../../hooks';
+import { Button, showErrorToast } from '../../components';
+import { useAsyncAction, useCopyText, useIsShortScreen, useServices } from '../../hooks';
 import { spacing } from '../../theme';
 
 /** Disabled until there is a `code`. */
 export function ShareCodeButtons({ code = '' }: { code: string | undefined }): ReactElement {
   const { t } = useTranslation();
-  const { clipboard, externalApps } = useServices().platform;
+  const { externalApps } = useServices().platform;
   const isShortScreen = useIsShortScreen();
-
-  async function copyCode(): Promise<void> {
-    await clipboard.copyText(code);
-    showToast(t('common.copied'));
-  }
-  const copying = useAsyncAction('Copying the pairing code', copyCode, showErrorToast);
+const copyText = useCopyText();
   const sharing = useAsyncAction(
-    'Sharing the pairing code',
+    'shareCode',
     () => externalApps.shareText(t('pairing.shareText', { code })),
     showErrorToast,
   );
@@ -28,7 +23,7 @@ export function ShareCodeButtons({ code = '' }: { code: string | undefined }): R
         variant="secondary"
         label={t('pairing.copy')}
         disabled={code === ''}
-        onPress={copying.run}
+        onPress={() => copyText(code)}
         style={styles.button}
       />
       <Button

@@ -14,7 +14,7 @@ export function usePairingCode(): PairingCodeRequest {
   const { pairing, socket } = useSession();
   const isConnected = useStore(socket.store, (state) => state.status === 'connected');
   const [pairingCode, setPairingCode] = useState<PairingCode | null>(null);
-  const creation = useAsyncAction('Creating a pairing code', async () => {
+  const creation = useAsyncAction('createCode', async () => {
     // The request invalidates the previous code even when its response is lost.
     setPairingCode(null);
     setPairingCode(await pairing.createCode());

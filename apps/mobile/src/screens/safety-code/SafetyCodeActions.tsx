@@ -1,24 +1,17 @@
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 import type { DeviceKey } from '../../api/types';
 import { Button, showErrorToast } from '../../components';
-import {
-  announceText,
-  useAsyncAction,
-  useChat,
-  usePermissionRequest,
-  useServices,
-} from '../../hooks';
+import { announceText, useAsyncAction, useChat, useConversation, usePermissionRequest, useServices } from '../../hooks';
 import { useAppNavigation } from '../../navigation/routes';
 
 export function SafetyCodeActions({ partnerKey }: { partnerKey: DeviceKey }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { haptics } = useServices().platform;
-  const { conversation, verification } = useChat();
-  const isVerified = useStore(conversation.store, (record) => record.isPartnerVerified);
+  const { verification } = useChat();
+  const isVerified = useConversation((record) => record.isPartnerVerified);
   const { requestPermission, permissionSheet } = usePermissionRequest();
 
   async function toggleVerified(): Promise<void> {
@@ -31,8 +24,8 @@ export function SafetyCodeActions({ partnerKey }: { partnerKey: DeviceKey }): Re
     if (await requestPermission('camera')) navigation.navigate('SafetyScanner');
   }
 
-  const toggling = useAsyncAction('Changing verification', toggleVerified, showErrorToast);
-  const scanning = useAsyncAction('Opening the scanner', openScanner, showErrorToast);
+  const toggling = useAsyncAction('toggleVerified', toggleVerified, showErrorToast);
+  const scanning = useAsyncAction('openScanner', openScanner, showErrorToast);
 
   return (
     <>

@@ -3,9 +3,8 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 import { Banner, Header, Icon, ScrollScreen, showErrorToast, Text } from '../../components';
-import { useAsyncAction, useChat, useFormatters, useNow, usePartner } from '../../hooks';
+import { useAsyncAction, useChat, useConversation, useFormatters, useNow, usePartner } from '../../hooks';
 import { getKeysRenewedAt } from '../../messaging/conversation-record';
 import { spacing } from '../../theme';
 import { HOUR_MS } from '../../utils/time';
@@ -17,7 +16,7 @@ function KeyRenewalNote(): ReactElement {
   const { t } = useTranslation();
   const { formatDate, formatTime } = useFormatters();
   const now = useNow(HOUR_MS);
-  const renewedAt = useStore(useChat().conversation.store, getKeysRenewedAt);
+  const renewedAt = useConversation(getKeysRenewedAt);
   return (
     <Text variant="caption" color="textSecondary" isCentered>
       {renewedAt === null
@@ -30,12 +29,12 @@ function KeyRenewalNote(): ReactElement {
 export function SafetyCodeScreen(): ReactElement {
   const { t } = useTranslation();
   const { name } = usePartner();
-  const { conversation, verification } = useChat();
-  const isVerified = useStore(conversation.store, (record) => record.isPartnerVerified);
-  const hasKeyChanged = useStore(conversation.store, (record) => record.pendingPartnerKey !== null);
+  const { verification } = useChat();
+  const isVerified = useConversation((record) => record.isPartnerVerified);
+  const hasKeyChanged = useConversation((record) => record.pendingPartnerKey !== null);
   const { partnerKey, safetyCode } = useSafetyCode();
   const acceptance = useAsyncAction(
-    'Accepting the partner key',
+    'acceptKey',
     () => verification.acceptKey(partnerKey),
     showErrorToast,
   );

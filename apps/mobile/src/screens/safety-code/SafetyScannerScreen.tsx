@@ -46,7 +46,7 @@ export function SafetyScannerScreen({ navigation }: ScreenProps<'SafetyScanner'>
       await verification.clearVerified();
     }
   }
-  const scan = useAsyncAction('Applying a scanned safety code', applyScan, showErrorToast);
+  const scan = useAsyncAction('applyScan', applyScan, showErrorToast);
   const isScanning = status === 'scanning' || status === 'unrelated';
 
   return (

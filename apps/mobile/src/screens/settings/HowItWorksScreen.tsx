@@ -8,9 +8,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button, Header, Icon, ScrollScreen, Text } from '../../components';
-import { useServices } from '../../hooks';
+import { useOpenUrl, useServices } from '../../hooks';
 import { spacing } from '../../theme';
-import { useOpenUrl } from './use-open-url';
 
 const TOPICS = [
   { name: 'encryption', icon: Lock },

@@ -1,17 +1,15 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 import { Row } from '../../components';
-import { useChat } from '../../hooks';
+import { useConversation } from '../../hooks';
 import { useAppNavigation } from '../../navigation/routes';
 import { TimerSheet, useTimerFormatter } from './TimerSheet';
 
 export function PairRows(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { store } = useChat().conversation;
-  const isVerified = useStore(store, (record) => record.isPartnerVerified);
-  const timerSec = useStore(store, (record) => record.timer.timerSec);
+  const isVerified = useConversation((record) => record.isPartnerVerified);
+  const timerSec = useConversation((record) => record.timer.timerSec);
   const formatTimer = useTimerFormatter();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (

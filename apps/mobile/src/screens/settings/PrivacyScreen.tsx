@@ -10,7 +10,7 @@ export function PrivacyScreen(): ReactElement {
   const { profile } = useSession();
   const sharesTimeZone = useStore(profile.store, (state) => state.sharesTimeZone);
   const sharingChange = useAsyncAction(
-    'Changing time zone sharing',
+    'setTimeZoneSharing',
     (isOn: boolean) => profile.updateProfile({ sharesTimeZone: isOn }),
     showErrorToast,
   );

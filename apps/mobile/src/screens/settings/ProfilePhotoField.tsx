@@ -17,9 +17,9 @@ export function ProfilePhotoField(): ReactElement {
     const pickedPhoto = await pickProfilePhoto(platform);
     if (pickedPhoto !== null) await profile.updateProfile({ photo: pickedPhoto });
   }
-  const choosing = useAsyncAction('Choosing a profile photo', choosePhoto, showErrorToast);
+  const choosing = useAsyncAction('choosePhoto', choosePhoto, showErrorToast);
   const removal = useAsyncAction(
-    'Removing the profile photo',
+    'removePhoto',
     () => profile.updateProfile({ photo: null }),
     showErrorToast,
   );

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Header, Logo, Row, ScrollScreen, Section, Text } from '../../components';
-import { useLanguage, useOptionalStore, useServiceScopes } from '../../hooks';
+import { useHasPartner, useLanguage, useOpenUrl, useServices } from '../../hooks';
 import type { ScreenProps } from '../../navigation/routes';
 import { spacing } from '../../theme';
 import { RestoreHistoryRow } from '../history/RestoreHistoryRow';
@@ -13,13 +13,11 @@ import { AccountSection } from './AccountSection';
 import { AppearanceRow } from './AppearanceRow';
 import { PairRows } from './PairRows';
 import { ProfileRow } from './ProfileRow';
-import { useOpenUrl } from './use-open-url';
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactElement {
   const { t } = useTranslation();
-  const { services, chat } = useServiceScopes();
-  const { termsUrl, version } = services.platform.config;
-  const hasPartner = useOptionalStore(chat?.conversation.store, (record) => !record.hasEnded);
+  const { termsUrl, version } = useServices().platform.config;
+  const hasPartner = useHasPartner();
   const language = useLanguage();
   const openUrl = useOpenUrl();
 

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 import { ChoiceSheet, showErrorToast, type SheetProps } from '../../components';
-import { useAsyncAction, useChat, useFormatters } from '../../hooks';
+import { useAsyncAction, useChat, useConversation, useFormatters } from '../../hooks';
 import { TIMER_CHOICES_SEC } from '../../messaging/timer-setting';
 import { SECOND_MS } from '../../utils/time';
 
@@ -15,11 +14,11 @@ export function useTimerFormatter(): (timerSec: number) => string {
 
 export function TimerSheet(props: Pick<SheetProps, 'isOpen' | 'onClose'>): ReactElement {
   const { t } = useTranslation();
-  const { conversation, messages } = useChat();
-  const timerSec = useStore(conversation.store, (record) => record.timer.timerSec);
+  const { messages } = useChat();
+  const timerSec = useConversation((record) => record.timer.timerSec);
   const formatTimer = useTimerFormatter();
   const change = useAsyncAction(
-    'Changing the timer',
+    'setTimer',
     (value: number) => messages.setTimer(value),
     showErrorToast,
   );

@@ -2,9 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Spinner, Text, Touchable } from '../../components';
-import { useServices } from '../../hooks';
+import { useOpenUrl, useServices } from '../../hooks';
 import { sizes, spacing } from '../../theme';
-import { useOpenUrl } from '../settings/use-open-url';
 
 function Link({ label, url }: { label: string; url: string }): ReactElement {
   const openUrl = useOpenUrl();

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { ConfirmSheet, Row } from '../../components';
-import { useFormatters, useNow, useOptionalStore, useServiceScopes, useSession } from '../../hooks';
+import { useFormatters, useHasPartner, useNow, useSession } from '../../hooks';
 import { useAppNavigation } from '../../navigation/routes';
 import { type Entitlement, isEntitled } from '../../subscription/subscription-service';
 import { HOUR_MS } from '../../utils/time';
@@ -32,8 +32,7 @@ export function SubscriptionRow(): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { subscription } = useSession();
-  const { chat } = useServiceScopes();
-  const hasPartner = useOptionalStore(chat?.conversation.store, (record) => !record.hasEnded);
+    const hasPartner = useHasPartner();
   const entitlement = useStore(subscription.store, (state) => state.entitlement);
   const statusText = useStatusText(entitlement);
   const [isSheetOpen, setIsSheetOpen] = useState(false);

@@ -22,7 +22,7 @@ export function useOffer(): { offer: Offer; reloadOffer: () => void } {
         if (isCurrent) setOffer({ status: 'ready', product });
       },
       (error: unknown) => {
-        logError('Loading the product', error);
+        logError('getProduct', error);
         if (isCurrent) setOffer({ status: 'unavailable' });
       },
     );

@@ -2,8 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { showErrorToast } from '../../components';
 import type { StoredFile } from '../../database/attachment-queries';
-import { useChat } from '../../hooks';
-import { useRejectionToast } from '../attachments/use-attachment-error-text';
+import { useChat, useRejectionToast } from '../../hooks';
 import { useIsInCall } from '../attachments/use-interruption';
 
 export interface VoicePlayback {

@@ -2,11 +2,10 @@ import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../../components';
 import type { Message } from '../../../database/message';
-import { useLayoutDirection } from '../../../hooks';
+import { useLayoutDirection, useOpenUrl } from '../../../hooks';
 import { findLinks } from '../../../search/links';
 import { splitText } from '../../../search/text-segments';
 import { hasNonLatinLetters, spacing } from '../../../theme';
-import { useMessageCommands } from '../use-message-commands';
 import { canShareLastLine, getTextDirection } from './bubble-layout';
 import { BubbleFooter, FooterSpacer } from './BubbleFooter';
 
@@ -24,7 +23,7 @@ export function BubbleText({
   numberOfLines,
   onLongPress,
 }: BubbleTextProps): ReactElement {
-  const { openLink } = useMessageCommands();
+  const openUrl = useOpenUrl();
   const layoutDirection = useLayoutDirection();
   const segments = useMemo(() => splitText(body, findLinks(body)), [body]);
   const isFooterInline = numberOfLines === undefined && canShareLastLine(body, layoutDirection);
@@ -47,7 +46,7 @@ export function BubbleText({
               role="link"
               isLatin={isLatin}
               color={fromMe ? 'onAccent' : 'textAccent'}
-              onPress={() => openLink(link.href)}
+              onPress={() => openUrl(link.href)}
               onLongPress={onLongPress}
               style={[directionStyle, styles.link]}
             >

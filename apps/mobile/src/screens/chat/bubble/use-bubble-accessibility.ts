@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import type { ViewProps } from 'react-native';
 import type { Message } from '../../../database/message';
-import { useFormatters, usePartner } from '../../../hooks';
+import { useFormatters, useOpenUrl, usePartner } from '../../../hooks';
 import { findLinks } from '../../../search/links';
 import { describeMessage } from '../message-text';
-import { useMessageCommands } from '../use-message-commands';
 
 /** A null handler is an action that the message does not offer. */
 interface BubbleActions {
@@ -24,7 +23,7 @@ export function useBubbleAccessibility(
   const { t } = useTranslation();
   const formatters = useFormatters();
   const partnerLabel = usePartner().name;
-  const { openLink } = useMessageCommands();
+  const openUrl = useOpenUrl();
   const actions = [
     { name: 'options', label: t('chat.actions.title'), handler: openOptions },
     { name: 'reply', label: t('chat.actions.reply'), handler: startReply },
@@ -32,7 +31,7 @@ export function useBubbleAccessibility(
     ...findLinks(message.body ?? '').map(({ href, value }, index) => ({
       name: `link${index}`,
       label: value,
-      handler: () => openLink(href),
+      handler: () => openUrl(href),
     })),
   ].filter(({ handler }) => handler !== null);
 

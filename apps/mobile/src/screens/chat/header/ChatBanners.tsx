@@ -6,20 +6,19 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import type { DeviceKey } from '../../../api/types';
 import { Banner, showErrorToast } from '../../../components';
-import { useAsyncAction, useChat, useSession, usePartner } from '../../../hooks';
+import { useAsyncAction, useChat, useConversation, useHasEnded, usePartner, useSession } from '../../../hooks';
 import { useAppNavigation } from '../../../navigation/routes';
 import { HistoryBanners, useHasHistoryBanner } from '../../history/HistoryBanners';
-import { useHasEnded } from '../use-has-ended';
 
 export function ChatBanners(): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { conversation, verification } = useChat();
+  const { verification } = useChat();
   const { name } = usePartner();
   const hasEnded = useHasEnded();
   const isOffline = useStore(useSession().socket.store, (state) => state.status === 'offline');
-  const isVerified = useStore(conversation.store, (record) => record.isPartnerVerified);
-  const pendingKey = useStore(conversation.store, (record) => record.pendingPartnerKey);
+  const isVerified = useConversation((record) => record.isPartnerVerified);
+  const pendingKey = useConversation((record) => record.pendingPartnerKey);
   const hasHistoryBanner = useHasHistoryBanner();
   const keyAcceptance = useAsyncAction(
     'acceptKey',

@@ -3,13 +3,11 @@ import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useStore } from 'zustand';
 import { Avatar, Icon, Text, Touchable } from '../../../components';
-import { useChat, usePartner } from '../../../hooks';
+import { useConversation, useHasEnded, usePartner } from '../../../hooks';
 import { useAppNavigation } from '../../../navigation/routes';
 import { createThemedStyles, iconSizes, sizes, spacing } from '../../../theme';
 import { CallButtons } from '../../call/CallButtons';
-import { useHasEnded } from '../use-has-ended';
 import { ChatMenu } from './ChatMenu';
 import { HEADER_MAX_FONT_SCALE, PartnerStatus } from './PartnerStatus';
 
@@ -17,8 +15,7 @@ export function ChatHeader(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useAppNavigation();
-  const { store } = useChat().conversation;
-  const isVerified = useStore(store, (record) => record.isPartnerVerified);
+  const isVerified = useConversation((record) => record.isPartnerVerified);
   const { name, photo } = usePartner();
   const hasEnded = useHasEnded();
 

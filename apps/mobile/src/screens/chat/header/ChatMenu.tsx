@@ -6,18 +6,16 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Timer from 'lucide-react-native/icons/timer';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 import { IconButton, Row, Sheet } from '../../../components';
-import { useChat } from '../../../hooks';
+import { useConversation, useHasEnded } from '../../../hooks';
 import { useAppNavigation } from '../../../navigation/routes';
 import { TimerSheet, useTimerFormatter } from '../../settings/TimerSheet';
-import { useHasEnded } from '../use-has-ended';
 
 export function ChatMenu(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const hasEnded = useHasEnded();
-  const timerSec = useStore(useChat().conversation.store, (record) => record.timer.timerSec);
+  const timerSec = useConversation((record) => record.timer.timerSec);
   const formatTimer = useTimerFormatter();
   const [openSheet, setOpenSheet] = useState<'menu' | 'timer' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);

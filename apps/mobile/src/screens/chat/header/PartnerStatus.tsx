@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { Icon, Text } from '../../../components';
-import { useChat, useFormatters, useNow, useSession, usePartner } from '../../../hooks';
+import { useChat, useConversation, useFormatters, useNow, usePartner, useSession } from '../../../hooks';
 import { iconSizes, spacing, type ColorName } from '../../../theme';
 import { SECOND_MS } from '../../../utils/time';
 import { formatPartnerTime } from './partner-time';
@@ -45,13 +45,13 @@ function StatusItem({ text, label, icon, color = 'textSecondary' }: StatusItemPr
 /** The line under the partner's name. Items that do not fit on it are dropped from the end. */
 export function PartnerStatus({ isVerified }: { isVerified: boolean }): ReactElement {
   const { t } = useTranslation();
-  const { conversation, typing } = useChat();
+  const { typing } = useChat();
   const { formatDuration, formatTime } = useFormatters();
   const { name } = usePartner();
   const isTyping = useStore(typing.store, (state) => state.isPartnerTyping);
   const isOnline = useStore(useSession().socket.store, (state) => state.isPartnerOnline);
-  const timerSec = useStore(conversation.store, (record) => record.timer.timerSec);
-  const timeZone = useStore(conversation.store, (record) => record.partnerProfile?.timeZone);
+  const timerSec = useConversation((record) => record.timer.timerSec);
+  const timeZone = useConversation((record) => record.partnerProfile?.timeZone);
   const time = formatPartnerTime(formatTime, useNow(CLOCK_INTERVAL_MS), timeZone);
   const duration = formatDuration(timerSec * SECOND_MS);
   const onlinePrefix = timerSec > 0 || time !== null || !isVerified ? SEPARATOR : '';

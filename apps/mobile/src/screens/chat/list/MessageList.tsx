@@ -14,13 +14,12 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { EmptyState } from '../../../components';
-import { useChat } from '../../../hooks';
+import { useChat, useIsScreenVisible } from '../../../hooks';
 import { logRejection } from '../../../utils/errors';
 import type { MessageHandlers } from '../bubble/InteractiveBubble';
 import { JumpToLatestButton } from './JumpToLatestButton';
 import { buildListItems, type ListItem } from './list-items';
 import { MessageRow } from './MessageRow';
-import { useIsChatVisible } from './use-is-chat-visible';
 import { useListNavigation, type ListAnchor } from './use-list-navigation';
 import { useReadTracking } from './use-read-tracking';
 import { END_THRESHOLD, useScrollPosition } from './use-scroll-position';
@@ -64,7 +63,7 @@ export function MessageList({ ref, onReply, onOpenOptions }: MessageListProps): 
   const { timeline } = useChat();
   const { isLoaded, messages, hasOlder, hasNewer, unreadCount } = useStore(timeline.store);
   const listRef = useRef<FlashListRef<ListItem>>(null);
-  const isChatVisible = useIsChatVisible();
+  const isChatVisible = useIsScreenVisible();
   const { isAtEnd, listHandlers, handleContainerLayout } = useScrollPosition(
     listRef,
     messages.length,

@@ -4,11 +4,10 @@ import TimerOff from 'lucide-react-native/icons/timer-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Message, SystemEvent } from '../../../database/message';
-import { useFormatters, usePartner } from '../../../hooks';
+import { useFormatters, useHasEnded, usePartner } from '../../../hooks';
 import { useAppNavigation } from '../../../navigation/routes';
 import { SECOND_MS } from '../../../utils/time';
 import { CallLine } from '../../call/CallLine';
-import { useHasEnded } from '../use-has-ended';
 import { SystemLine } from './SystemLine';
 
 function TimerLine({ fromMe, timerSec }: { fromMe: boolean; timerSec: number }): ReactElement {

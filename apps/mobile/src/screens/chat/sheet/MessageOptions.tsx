@@ -1,3 +1,4 @@
+import { useCopyText } from '../../../hooks';
 import Copy from 'lucide-react-native/icons/copy';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Reply from 'lucide-react-native/icons/reply';
@@ -32,7 +33,8 @@ export function MessageOptions({
   onClose,
 }: MessageOptionsProps): ReactElement {
   const { t } = useTranslation();
-  const { copyText, unsendMessage } = useMessageCommands();
+  const { unsendMessage } = useMessageCommands();
+const copyText = useCopyText();
   const serverTime = useServerTime(SECOND_MS);
   const unsendTimeLeftMs = getUnsendTimeLeftMs(message, serverTime);
   const { body } = message;
