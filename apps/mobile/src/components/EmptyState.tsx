@@ -1,7 +1,8 @@
+import { Tile } from './Tile';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
-import { AVATAR_RADIUS_RATIO, createThemedStyles, iconSizes, spacing } from '../theme';
+import { StyleSheet, View } from 'react-native';
+import { iconSizes, spacing } from '../theme';
 import { Headline } from './Headline';
 import { Icon } from './Icon';
 import { Logo } from './Logo';
@@ -27,14 +28,11 @@ export function EmptyState({
   isError = false,
   children,
 }: EmptyStateProps): ReactElement {
-  const styles = useStyles();
-  return (
+    return (
     <View style={styles.container}>
       {icon ? (
-        <View style={styles.tile}>
-          <Icon icon={icon} size={iconSizes.xl} color={isError ? 'textError' : 'textAccent'} />
-        </View>
-      ) : (
+        <Tile size={TILE_SIZE}>
+          <Icon icon={icon} size={iconSizes.xl} color={isError ? 'textError' : 'textAccent'} /></Tile>) : (
         <Logo />
       )}
       <Headline variant="title" isCentered style={styles.title}>
@@ -50,7 +48,7 @@ export function EmptyState({
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
   container: {
     flexGrow: 1,
     alignItems: 'center',
@@ -58,15 +56,7 @@ const useStyles = createThemedStyles((colors) => ({
     gap: spacing.md,
     padding: spacing.xl,
   },
-  tile: {
-    width: TILE_SIZE,
-    height: TILE_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: TILE_SIZE * AVATAR_RADIUS_RATIO,
-    backgroundColor: colors.surface,
-  },
-  title: { alignSelf: 'stretch', marginTop: spacing.sm },
+    title: { alignSelf: 'stretch', marginTop: spacing.sm },
   body: { width: '100%', maxWidth: 300 },
   actions: { gap: spacing.md, marginTop: spacing.md },
-}));
+});

@@ -9,52 +9,49 @@ import { IconButton } from './IconButton';
 import { Text } from './Text';
 
 interface HeaderProps {
-  /** A header with a title also has a bottom border. */
-  title?: string;
+    title?: string;
   leading?: 'back' | 'close' | 'none';
-  /** Defaults to going back. */
-  onLeadingPress?: () => void;
-  /** Actions at the end of the header. */
+  /** Defaults to true when there is a `title`. */
+hasBorder?: boolean;
+/** Aligned to the end of the remaining space. */
   children?: ReactNode;
 }
 
 export function Header({
   title,
   leading = 'back',
-  onLeadingPress,
-  children,
+  hasBorder = title !== undefined,
+children,
 }: HeaderProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
-  const handleLeadingPress = onLeadingPress ?? ((): void => navigation.goBack());
+  const goBack = (): void => navigation.goBack();
   return (
-    <View style={[styles.header, title !== undefined && styles.bordered]}>
+    <View style={[styles.header, hasBorder && styles.bordered]}>
       {leading === 'back' && (
         <IconButton
           icon={ChevronLeft}
           isDirectional
           color="textAccent"
           label={t('common.back')}
-          onPress={handleLeadingPress}
+          onPress={goBack}
         />
       )}
       {leading === 'close' && (
-        <IconButton icon={X} label={t('common.close')} onPress={handleLeadingPress} />
+        <IconButton icon={X} label={t('common.close')} onPress={goBack} />
       )}
-      <View style={[styles.title, leading === 'none' && styles.indentedTitle]}>
-        {title !== undefined && (
+              {title !== undefined && (
           <Text
             role="heading"
             variant="header"
             numberOfLines={2}
-            maxFontSizeMultiplier={MAX_BAR_TEXT_SCALE}
+            maxFontSizeMultiplier={MAX_BAR_TEXT_SCALE} style={styles.title}
           >
             {title}
           </Text>
         )}
-      </View>
-      {children}
+      <View style={styles.trailing}>{children}</View>
     </View>
   );
 }
@@ -68,6 +65,6 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: spacing.sm - spacing.xxs,
   },
   bordered: { borderBottomWidth: sizes.border, borderBottomColor: colors.border },
-  title: { flex: 1 },
-  indentedTitle: { paddingStart: spacing.md },
+  title: { flexShrink: 1 },
+trailing: { flex: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end' },
 }));

@@ -1,22 +1,8 @@
 import type { ReactElement } from 'react';
-import {
-  Text as NativeText,
-  type TextProps as NativeTextProps,
-  type TextStyle,
-} from 'react-native';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { useLanguage, useLayoutDirection } from '../hooks/use-localization';
-import {
-  getTextStyle,
-  hasNonLatinLetters,
-  typeScale,
-  useTheme,
-  type ColorName,
-  type FontWeight,
-  type TextVariant,
-  type TypeStyle,
-} from '../theme';
+import { getTextStyle, hasNonLatinLetters, MAX_TEXT_SCALE, typeScale, useTheme, type ColorName, type FontWeight, type TextVariant, type TypeStyle } from '../theme';
 
-const DEFAULT_MAX_SCALE = 2;
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -29,10 +15,6 @@ export interface TextProps extends NativeTextProps {
   isLatin?: boolean;
 }
 
-/** The font for `text`, also for a `TextInput`. */
-export function useTextStyle(variant: TextVariant, text = ''): TextStyle {
-  return getTextStyle(variant, useIsLatin(text));
-}
 
 export function useIsLatin(text: string): boolean {
   return useLanguage().isLatin && !hasNonLatinLetters(text);
@@ -51,7 +33,7 @@ export function Text({
   const { colors } = useTheme();
   const writingDirection = useLayoutDirection();
   const isLatinContent = useIsLatin(typeof props.children === 'string' ? props.children : '');
-  const { maxScale = DEFAULT_MAX_SCALE }: TypeStyle = typeScale[variant];
+  const { maxScale = MAX_TEXT_SCALE }: TypeStyle = typeScale[variant];
   return (
     <NativeText
       maxFontSizeMultiplier={maxScale}

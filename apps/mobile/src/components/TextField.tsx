@@ -1,8 +1,9 @@
+import { TextInput, type TextInputProps } from './TextInput';
 import { useState, type ReactElement } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
-import { createThemedStyles, radii, sizes, spacing, useTheme } from '../theme';
+import { View, } from 'react-native';
+import { createThemedStyles, radii, sizes, spacing } from '../theme';
 import { ErrorText } from './ErrorText';
-import { Text, useTextStyle } from './Text';
+import { Text } from './Text';
 
 interface TextFieldProps extends Omit<TextInputProps, 'onFocus' | 'onBlur'> {
   label: string;
@@ -11,10 +12,7 @@ interface TextFieldProps extends Omit<TextInputProps, 'onFocus' | 'onBlur'> {
 
 export function TextField({ label, errorText, style, ...props }: TextFieldProps): ReactElement {
   const styles = useStyles();
-  const { colors, isDark } = useTheme();
-  // A line height shifts the text of a single-line input off centre on iOS.
-  const { fontFamily, fontSize } = useTextStyle('body', props.value);
-  const [isFocused, setIsFocused] = useState(false);
+    const [isFocused, setIsFocused] = useState(false);
   return (
     <View style={styles.field}>
       <Text aria-hidden variant="overline" color="textSecondary">
@@ -22,16 +20,12 @@ export function TextField({ label, errorText, style, ...props }: TextFieldProps)
       </Text>
       <TextInput
         aria-label={label}
-        keyboardAppearance={isDark ? 'dark' : 'light'}
-        placeholderTextColor={colors.textSecondary}
-        selectionColor={colors.accent}
-        {...props}
+                {...props}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
         style={[
           styles.input,
-          { fontFamily, fontSize },
-          isFocused && styles.focused,
+                    isFocused && styles.focused,
           errorText ? styles.invalid : null,
           style,
         ]}
@@ -50,11 +44,8 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radii.control,
     borderWidth: sizes.border,
     borderColor: colors.border,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
-    backgroundColor: colors.surface,
-    color: colors.textPrimary,
-  },
+        backgroundColor: colors.surface,
+      },
   // The accent is too close to the error colour to tell the two states apart.
   focused: { borderColor: colors.textSecondary },
   invalid: { borderColor: colors.textError },

@@ -100,8 +100,10 @@ export interface TypeStyle {
   maxScale?: number;
 }
 
-/** Caps the system text scale in bars that do not scroll, so that they leave room for content. */
-export const MAX_BAR_TEXT_SCALE = 1.35;
+export const MAX_TEXT_SCALE = 2;
+
+/** Caps the system text scale in bars and badges, which do not scroll. */
+export const MAX_BAR_TEXT_SCALE = 1.3;
 
 export const typeScale = {
   wordmark: { fontSize: 56, lineHeight: 64, weight: 700, tracking: -0.04, maxScale: 1 },

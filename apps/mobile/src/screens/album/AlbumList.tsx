@@ -5,11 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { type AlbumRow, buildAlbumRows } from '../../attachments/album-rows';
-import { EmptyState, Spinner, Text } from '../../components';
+import { EmptyState, LoadFailure, Spinner, Text } from '../../components';
 import { useChat, useFormatters } from '../../hooks';
 import type { ChatServices } from '../../services';
 import { spacing } from '../../theme';
-import { LoadFailure } from '../attachments/LoadFailure';
 import { useLiveQuery } from '../attachments/use-live-query';
 
 const PAGE_SIZE = 90;

@@ -1,12 +1,12 @@
 import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Text } from '../../components';
 import { type AlbumEntry, listNewestEntries } from '../../database/album-queries';
 import type { AttachmentMessage } from '../../database/attachment-queries';
 import type { ChatServices } from '../../services';
-import { createThemedStyles, sizes, spacing } from '../../theme';
+import { sizes, spacing } from '../../theme';
 import { SURFACE_COLORS } from '../attachments/content-props';
 import { FileContent } from '../attachments/FileContent';
 import { AlbumList } from './AlbumList';
@@ -18,8 +18,7 @@ function loadEntries({ conversation }: ChatServices, count: number): Promise<Alb
 }
 
 function AlbumFile({ message }: { message: AttachmentMessage }): ReactElement {
-  const styles = useStyles();
-  const dateText = useDateText(message.sentAt);
+    const dateText = useDateText(message.sentAt);
   return (
     <FileContent
       message={message}
@@ -30,14 +29,13 @@ function AlbumFile({ message }: { message: AttachmentMessage }): ReactElement {
         </Text>
       }
       style={styles.file}
-      tileStyle={styles.tile}
+      tileColor="surface"
     />
   );
 }
 
 function FileRow({ entries }: { entries: AlbumEntry[] }): ReactElement {
-  const styles = useStyles();
-  const [message] = useEntryMessages(entries);
+    const [message] = useEntryMessages(entries);
   return (
     <View style={styles.row}>{message && <AlbumFile key={message.id} message={message} />}</View>
   );
@@ -56,8 +54,7 @@ export function FilesTab(): ReactElement {
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
   row: { minHeight: sizes.touchTarget + 2 * spacing.sm },
   file: { paddingStart: spacing.lg, paddingEnd: spacing.lg },
-  tile: { backgroundColor: colors.surface },
-}));
+  });

@@ -2,14 +2,14 @@ import LinkIcon from 'lucide-react-native/icons/link';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Icon, IconButton, Text, Touchable } from '../../components';
+import { StyleSheet, View } from 'react-native';
+import { Icon, IconButton, Text, Tile, Touchable } from '../../components';
 import type { Message } from '../../database/message';
 import { useOpenUrl } from '../../hooks';
 import { useAppNavigation } from '../../navigation/routes';
 import { findLinks, type Link } from '../../search/links';
 import type { ChatServices } from '../../services';
-import { createThemedStyles, iconSizes, radii, sizes, spacing } from '../../theme';
+import { iconSizes, radii, sizes, spacing } from '../../theme';
 import { AlbumList } from './AlbumList';
 import { useDateText } from './use-date-text';
 
@@ -36,8 +36,7 @@ async function loadEntries({ search }: ChatServices, count: number): Promise<Lin
 
 function LinkRow({ entry }: { entry: LinkEntry }): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
-  const navigation = useAppNavigation();
+    const navigation = useAppNavigation();
   const openUrl = useOpenUrl();
   const dateText = useDateText(entry.sentAt);
   return (
@@ -48,9 +47,9 @@ function LinkRow({ entry }: { entry: LinkEntry }): ReactElement {
         onPress={() => openUrl(entry.href)}
         style={styles.link}
       >
-        <View style={styles.tile}>
+        <Tile size={sizes.touchTarget} radius={radii.control}>
           <Icon icon={LinkIcon} size={iconSizes.md} color="textAccent" />
-        </View>
+        </Tile>
         <View style={styles.texts}>
           <Text weight={500} numberOfLines={1}>
             {entry.value}
@@ -84,7 +83,7 @@ export function LinksTab(): ReactElement {
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', paddingEnd: spacing.xs },
   link: {
     flex: 1,
@@ -94,13 +93,5 @@ const useStyles = createThemedStyles((colors) => ({
     paddingStart: spacing.lg,
     paddingVertical: spacing.sm,
   },
-  tile: {
-    width: sizes.touchTarget,
-    height: sizes.touchTarget,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.control,
-    backgroundColor: colors.surface,
-  },
-  texts: { flex: 1 },
-}));
+    texts: { flex: 1 },
+});

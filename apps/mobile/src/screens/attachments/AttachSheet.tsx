@@ -4,11 +4,11 @@ import FileText from 'lucide-react-native/icons/file-text';
 import Images from 'lucide-react-native/icons/images';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { MAX_FILE_SIZE } from '../../attachments/limits';
-import { Icon, Sheet, Text, Touchable } from '../../components';
+import { Icon, Sheet, Text, Tile, Touchable } from '../../components';
 import { useFormatters } from '../../hooks';
-import { AVATAR_RADIUS_RATIO, createThemedStyles, sizes, spacing } from '../../theme';
+import { sizes, spacing } from '../../theme';
 
 export type AttachmentOrigin = 'library' | 'camera' | 'files';
 
@@ -27,8 +27,7 @@ interface AttachSheetProps {
 
 export function AttachSheet({ onSelect, ...props }: AttachSheetProps): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
-  const size = useFormatters().formatSize(MAX_FILE_SIZE);
+    const size = useFormatters().formatSize(MAX_FILE_SIZE);
   const texts = {
     library: { title: t('media.library'), hint: t('media.libraryHint') },
     camera: { title: t('media.camera'), hint: t('media.cameraHint') },
@@ -46,9 +45,9 @@ export function AttachSheet({ onSelect, ...props }: AttachSheetProps): ReactElem
           onPress={() => onSelect(origin)}
           style={styles.option}
         >
-          <View style={styles.tile}>
+          <Tile size={sizes.button} color="pressed">
             <Icon icon={ICONS[origin]} color="textAccent" />
-          </View>
+          </Tile>
           <View style={styles.texts}>
             <Text weight={600}>{texts[origin].title}</Text>
             <Text variant="caption" color="textSecondary">
@@ -61,7 +60,7 @@ export function AttachSheet({ onSelect, ...props }: AttachSheetProps): ReactElem
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
   option: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -69,13 +68,5 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
   },
-  tile: {
-    width: sizes.button,
-    height: sizes.button,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: sizes.button * AVATAR_RADIUS_RATIO,
-    backgroundColor: colors.pressed,
-  },
-  texts: { flex: 1 },
-}));
+    texts: { flex: 1 },
+});

@@ -39,7 +39,7 @@ export function AttachmentButtons({ replyToId, onSent }: AttachmentButtonsProps)
   useEffect(() => sender.messageQueued.subscribe(() => handleQueued()), [sender]);
 
   /** Returns the items within the size limit, and tells the user if there are others. */
-  function refuseLargeItems<Item extends { size: number | null }>(picked: Item[]): Item[] {
+  function rejectOversizedItems<Item extends { size: number | null }>(picked: Item[]): Item[] {
     const items = picked.filter(({ size }) => (size ?? 0) <= MAX_FILE_SIZE);
     if (items.length < picked.length) {
       showErrorToast(t('media.errors.tooLarge', { size: formatSize(MAX_FILE_SIZE) }));
@@ -49,7 +49,7 @@ export function AttachmentButtons({ replyToId, onSent }: AttachmentButtonsProps)
 
   async function pickMedia(): Promise<void> {
     const picked = await pickers.pickMedia({ includesVideos: true, maxCount: MAX_SELECTION_COUNT });
-    const items = refuseLargeItems(picked);
+    const items = rejectOversizedItems(picked);
     if (items.length > 0) navigation.navigate('MediaPreview', { items, replyToId });
     for (const item of picked) if (!items.includes(item)) await files.deletePath(item.path);
   }
@@ -59,7 +59,7 @@ export function AttachmentButtons({ replyToId, onSent }: AttachmentButtonsProps)
   }
 
   async function pickDocuments(): Promise<void> {
-    const items = refuseLargeItems(await pickers.pickDocuments());
+    const items = rejectOversizedItems(await pickers.pickDocuments());
     setDocuments(items);
     if (items.length > 0) setOpenSheet('documents');
   }

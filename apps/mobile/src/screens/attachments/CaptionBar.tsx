@@ -1,10 +1,10 @@
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput, View } from 'react-native';
-import { ErrorText, IconButton, Spinner, useTextStyle } from '../../components';
+import { View } from 'react-native';
+import { ErrorText, IconButton, Spinner, TextInput } from '../../components';
 import { countExcessCharacters } from '../../messaging/message-rules';
-import { createThemedStyles, radii, sizes, spacing, useTheme } from '../../theme';
+import { createThemedStyles, radii, sizes, spacing } from '../../theme';
 import type { BatchSend } from './use-batch-send';
 
 interface CaptionBarProps {
@@ -16,10 +16,8 @@ interface CaptionBarProps {
 export function CaptionBar({ caption, sending, onChange }: CaptionBarProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { colors, isDark } = useTheme();
-  const { errorText, isSending, sendItems } = sending;
-  const { fontFamily, fontSize } = useTextStyle('body', caption);
-  const isTooLong = countExcessCharacters(caption) > 0;
+    const { errorText, isSending, sendItems } = sending;
+    const isTooLong = countExcessCharacters(caption) > 0;
 
   return (
     <View style={styles.bar}>
@@ -28,15 +26,11 @@ export function CaptionBar({ caption, sending, onChange }: CaptionBarProps): Rea
         <TextInput
           aria-label={t('media.caption')}
           placeholder={t('media.caption')}
-          placeholderTextColor={colors.textSecondary}
-          selectionColor={colors.accent}
-          keyboardAppearance={isDark ? 'dark' : 'light'}
-          enterKeyHint="done"
-          maxFontSizeMultiplier={2}
-          readOnly={isSending}
+                    enterKeyHint="done"
+                    readOnly={isSending}
           value={caption}
           onChangeText={onChange}
-          style={[styles.input, { fontFamily, fontSize }]}
+          style={styles.input}
         />
         {isSending ? (
           <View style={styles.spinner}>
@@ -66,7 +60,6 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: spacing.md,
     borderRadius: radii.control,
     backgroundColor: colors.pressed,
-    color: colors.textPrimary,
-  },
+      },
   spinner: { width: sizes.touchTarget },
 }));

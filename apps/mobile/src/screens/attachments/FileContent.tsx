@@ -1,10 +1,10 @@
 import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactElement, ReactNode } from 'react';
-import { type StyleProp, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { getExtension, sanitizeFileName } from '../../attachments/file-names';
-import { Icon, Spinner, Text, Touchable } from '../../components';
+import { Icon, Spinner, Text, Tile, Touchable } from '../../components';
 import type { AttachmentMessage } from '../../database/attachment-queries';
-import { createThemedStyles, iconSizes, radii, sizes, spacing } from '../../theme';
+import { iconSizes, radii, sizes, spacing, type ColorName } from '../../theme';
 import type { ContentColors } from './content-props';
 import { ProgressRing } from './ProgressRing';
 import { useShareAction } from './use-export-actions';
@@ -15,7 +15,7 @@ interface FileContentProps {
   colors: ContentColors;
   footer: ReactNode;
   style?: StyleProp<ViewStyle>;
-  tileStyle?: StyleProp<ViewStyle>;
+  tileColor?: ColorName;
   onLongPress?: () => void;
 }
 
@@ -25,11 +25,10 @@ export function FileContent({
   colors,
   footer,
   style,
-  tileStyle,
+  tileColor = 'background',
   onLongPress,
 }: FileContentProps): ReactElement {
-  const styles = useStyles();
-  const { action, percent, sizeText, problemText } = useTransfer(message);
+    const { action, percent, sizeText, errorText } = useTransfer(message);
   const share = useShareAction(message);
   const name = sanitizeFileName(message.attachment.name);
   const format = getExtension(name).slice(1).toUpperCase();
@@ -37,14 +36,14 @@ export function FileContent({
 
   return (
     <Touchable
-      aria-label={[name, details, problemText, action?.label].filter(Boolean).join(', ')}
+      aria-label={[name, details, errorText, action?.label].filter(Boolean).join(', ')}
       feedback="highlight"
-      onPress={action?.run ?? (problemText === null ? () => share.run() : undefined)}
+      onPress={action?.run ?? (errorText === null ? () => share.run() : undefined)}
       onLongPress={onLongPress}
       style={[styles.content, style]}
     >
       <View style={styles.row}>
-        <View style={[styles.tile, tileStyle]}>
+        <Tile size={sizes.touchTarget} color={tileColor} radius={radii.control}>
           {share.isPending ? (
             <Spinner />
           ) : (
@@ -57,7 +56,7 @@ export function FileContent({
               color="textAccent"
             />
           )}
-        </View>
+        </Tile>
         <View style={styles.texts}>
           <Text color={colors.primary} weight={500} numberOfLines={2}>
             {name}
@@ -70,27 +69,19 @@ export function FileContent({
           </View>
         </View>
       </View>
-      {problemText !== null && (
+      {errorText !== null && (
         <Text variant="caption" color={colors.error}>
-          {problemText}
+          {errorText}
         </Text>
       )}
     </Touchable>
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
   content: { gap: spacing.sm, padding: spacing.sm, paddingEnd: spacing.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  tile: {
-    width: sizes.touchTarget,
-    height: sizes.touchTarget,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.control,
-    backgroundColor: colors.background,
-  },
-  texts: { flexGrow: 1, flexShrink: 1 },
+    texts: { flexGrow: 1, flexShrink: 1 },
   detailLine: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -99,4 +90,4 @@ const useStyles = createThemedStyles((colors) => ({
     columnGap: spacing.md,
   },
   details: { flexGrow: 1, flexShrink: 1 },
-}));
+});

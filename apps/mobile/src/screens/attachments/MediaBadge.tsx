@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Icon, Text } from '../../components';
 import { formatClockDuration } from '../../i18n/formatters';
-import { createThemedStyles, iconSizes, radii, spacing } from '../../theme';
+import { createThemedStyles, iconSizes, MAX_BAR_TEXT_SCALE, radii, spacing } from '../../theme';
 
 interface MediaBadgeProps {
   /** Set for a video. */
@@ -20,7 +20,7 @@ export function MediaBadge({ durationMs, sizeText }: MediaBadgeProps): ReactElem
   return (
     <View pointerEvents="none" style={styles.badge}>
       {durationText !== undefined && <Icon icon={Video} size={iconSizes.xs} color="white" />}
-      <Text variant="timestamp" color="white" weight={500} isTabular maxFontSizeMultiplier={1.4}>
+      <Text variant="timestamp" color="white" weight={500} isTabular maxFontSizeMultiplier={MAX_BAR_TEXT_SCALE}>
         {text}
       </Text>
     </View>

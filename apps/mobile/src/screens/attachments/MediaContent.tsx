@@ -2,7 +2,7 @@ import Play from 'lucide-react-native/icons/play';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Icon, Touchable } from '../../components';
+import { Icon, Tile, Touchable } from '../../components';
 import { type Attachment, hasLocalFile } from '../../database/attachment';
 import { createThemedStyles, radii, sizes } from '../../theme';
 import { clampNumber, type Size } from '../../utils/geometry';
@@ -52,9 +52,9 @@ export function MediaContent({
       >
         <AttachmentImage thumbnail={attachment.thumbnail} uri={uri} resizeMode="cover" />
         {type === 'video' && status === 'ready' && (
-          <View style={styles.play}>
+          <Tile size={sizes.button} color="scrim" radius={radii.full}>
             <Icon icon={Play} color="white" />
-          </View>
+          </Tile>
         )}
       </Touchable>
       <MediaBadge
@@ -73,12 +73,4 @@ const useStyles = createThemedStyles((colors) => ({
     justifyContent: 'center',
     backgroundColor: colors.surface,
   },
-  play: {
-    width: sizes.button,
-    height: sizes.button,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.full,
-    backgroundColor: colors.scrim,
-  },
-}));
+  }));

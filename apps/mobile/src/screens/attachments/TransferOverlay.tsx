@@ -13,7 +13,7 @@ interface TransferOverlayProps {
 /** Covers a photo or video with the progress, the problem and the action of its transfer. */
 export function TransferOverlay({ transfer, onLongPress }: TransferOverlayProps): ReactElement {
   const styles = useStyles();
-  const { action, percent, problemText } = transfer;
+  const { action, percent, errorText } = transfer;
   return (
     <View pointerEvents="box-none" style={[StyleSheet.absoluteFill, styles.overlay]}>
       {action && (
@@ -30,9 +30,9 @@ export function TransferOverlay({ transfer, onLongPress }: TransferOverlayProps)
           )}
         </IconButton>
       )}
-      {problemText !== null && (
+      {errorText !== null && (
         <Text variant="caption" color="white" isCentered style={styles.problem}>
-          {problemText}
+          {errorText}
         </Text>
       )}
     </View>

@@ -20,7 +20,7 @@ export interface Transfer {
   percent: number | null;
   /** The file's size, or how much of it is transferred. */
   sizeText: string;
-  problemText: string | null;
+  errorText: string | null;
   action: TransferAction | null;
 }
 
@@ -59,7 +59,7 @@ export function useTransfer(message: AttachmentMessage): Transfer {
   const status = getTransferStatus(message, isWifi, activity);
   const action = useTransferAction(message.id, status);
 
-  function getProblemText(): string | null {
+  function getErrorText(): string | null {
     if (status === 'unavailable') return t('media.errors.unavailable');
     if (status !== 'notSent' && status !== 'downloadFailed') return null;
     if (activity?.error) return formatError(activity.error);
@@ -70,5 +70,5 @@ export function useTransfer(message: AttachmentMessage): Transfer {
   const isPending = status === 'uploading' || status === 'downloading';
   const percent = isPending ? (activity?.percent ?? 0) : null;
   const sizeText = percent ? t('media.percent', { percent }) : formatSize(size);
-  return { status, percent, sizeText, problemText: getProblemText(), action };
+  return { status, percent, sizeText, errorText: getErrorText(), action };
 }

@@ -1,13 +1,11 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Icon, Text, Touchable } from '../../components';
+import { StyleSheet } from 'react-native';
+import { Icon, Text, Tile, Touchable } from '../../components';
 import { useServices } from '../../hooks';
-import { type ColorName, radii, spacing, useTheme } from '../../theme';
+import { MAX_BAR_TEXT_SCALE, radii, spacing, type ColorName } from '../../theme';
 
 const CONTROL_SIZE = 60;
-/** Four labels share the width of the screen. */
-const MAX_LABEL_SCALE = 1.3;
 
 const VARIANTS = {
   off: { fill: 'surface', content: 'textPrimary', radius: radii.control },
@@ -26,8 +24,7 @@ interface CallControlProps {
 }
 
 export function CallControl({ icon, label, variant, onPress }: CallControlProps): ReactElement {
-  const { colors } = useTheme();
-  const { haptics } = useServices().platform;
+    const { haptics } = useServices().platform;
   const { fill, content, radius } = VARIANTS[variant];
   const isSwitch = variant === 'on' || variant === 'off';
 
@@ -43,10 +40,10 @@ export function CallControl({ icon, label, variant, onPress }: CallControlProps)
       onPress={handlePress}
       style={styles.control}
     >
-      <View style={[styles.shape, { backgroundColor: colors[fill], borderRadius: radius }]}>
+      <Tile size={CONTROL_SIZE} color={fill} radius={radius}>
         <Icon icon={icon} color={content} />
-      </View>
-      <Text variant="caption" isCentered numberOfLines={2} maxFontSizeMultiplier={MAX_LABEL_SCALE}>
+      </Tile>
+      <Text variant="caption" isCentered numberOfLines={2} maxFontSizeMultiplier={MAX_BAR_TEXT_SCALE}>
         {label}
       </Text>
     </Touchable>
@@ -55,10 +52,4 @@ export function CallControl({ icon, label, variant, onPress }: CallControlProps)
 
 const styles = StyleSheet.create({
   control: { flex: 1, alignItems: 'center', gap: spacing.sm },
-  shape: {
-    width: CONTROL_SIZE,
-    height: CONTROL_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
-});
+  });

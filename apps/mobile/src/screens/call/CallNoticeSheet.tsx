@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { Button, PermissionSheet, Sheet } from '../../components';
+import { NoticeSheet, PermissionSheet } from '../../components';
 import { useChat } from '../../hooks';
 
 export function CallNoticeSheet(): ReactElement | null {
@@ -18,13 +18,6 @@ export function CallNoticeSheet(): ReactElement | null {
     return <PermissionSheet {...sheetProps} permission={shownNotice} />;
   }
   return (
-    <Sheet
-      {...sheetProps}
-      hasMargins
-      title={t(`calls.${shownNotice}.title`)}
-      description={t(`calls.${shownNotice}.body`)}
-    >
-      <Button label={t('common.close')} onPress={sheetProps.onClose} />
-    </Sheet>
+    <NoticeSheet {...sheetProps} title={t(`calls.${shownNotice}.title`)} description={t(`calls.${shownNotice}.body`)} />
   );
 }

@@ -76,7 +76,7 @@ export function CallScreen({ call, canMinimize }: CallScreenProps): ReactElement
             )}
           </View>
         </View>
-        <View style={styles.stage}>
+        <View style={styles.content}>
           {!mainVideo && <CallPortrait state={state} hasSelfView={ownVideo !== null} />}
           {hasConnected && partnerMedia.isMuted && <PartnerMutedBadge name={name} />}
           {hasConnected && <SelfView video={ownVideo} />}
@@ -97,5 +97,5 @@ const styles = StyleSheet.create({
   },
   topBarSlot: { width: sizes.touchTarget },
   title: { flex: 1 },
-  stage: { flex: 1 },
+  content: { flex: 1 },
 });

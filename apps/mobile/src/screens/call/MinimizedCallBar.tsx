@@ -9,7 +9,7 @@ import { useStore } from 'zustand';
 import type { ActiveCall } from '../../calls/active-call';
 import { Icon, Text, Touchable } from '../../components';
 import { useChat } from '../../hooks';
-import { createThemedStyles, iconSizes, sizes, spacing } from '../../theme';
+import { createThemedStyles, iconSizes, MAX_BAR_TEXT_SCALE, sizes, spacing } from '../../theme';
 import { CallStatus } from './CallStatus';
 
 export const CALL_BAR_HEIGHT = sizes.touchTarget;
@@ -18,7 +18,7 @@ const TEXT_PROPS = {
   variant: 'secondary',
   color: 'white',
   numberOfLines: 1,
-  maxFontSizeMultiplier: 1.4,
+  maxFontSizeMultiplier: MAX_BAR_TEXT_SCALE,
 } as const;
 
 export function MinimizedCallBar({ call }: { call: ActiveCall }): ReactElement {

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon, Text } from '../../components';
-import { createThemedStyles, iconSizes, radii, spacing } from '../../theme';
+import { createThemedStyles, iconSizes, MAX_BAR_TEXT_SCALE, radii, spacing } from '../../theme';
 
 export function PartnerMutedBadge({ name }: { name: string }): ReactElement {
   const { t } = useTranslation();
@@ -11,7 +11,7 @@ export function PartnerMutedBadge({ name }: { name: string }): ReactElement {
   return (
     <View style={styles.badge}>
       <Icon icon={MicOff} size={iconSizes.sm} />
-      <Text variant="caption" numberOfLines={1} maxFontSizeMultiplier={1.3} style={styles.text}>
+      <Text variant="caption" numberOfLines={1} maxFontSizeMultiplier={MAX_BAR_TEXT_SCALE} style={styles.text}>
         {t('calls.partnerMuted', { name })}
       </Text>
     </View>

@@ -14,7 +14,7 @@ export function RecordingCountdown(): ReactElement {
   const [deadline] = useState(now + MAX_VIDEO_DURATION_MS);
   return (
     <Text role="timer" variant="secondary" color="white" weight={600} isTabular style={styles.pill}>
-      {t('media.timeLeft', { time: formatCountdown(deadline - now) })}
+      {t('format.timeLeft', { time: formatCountdown(deadline - now) })}
     </Text>
   );
 }

@@ -1,6 +1,6 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Sheet } from '../../components';
+import { NoticeSheet } from '../../components';
 import { useChat, usePartner } from '../../hooks';
 
 /** A sheet instead of a toast, because the refusal can arrive while nobody looks at the phone. */
@@ -9,19 +9,10 @@ export function UnsendRefusedSheet(): ReactElement {
   const { unsendRefused } = useChat().delivery.sender;
   const { name } = usePartner();
   const [isOpen, setIsOpen] = useState(false);
-  const closeSheet = (): void => setIsOpen(false);
-
+  
   useEffect(() => unsendRefused.subscribe(() => setIsOpen(true)), [unsendRefused]);
 
   return (
-    <Sheet
-      isOpen={isOpen}
-      hasMargins
-      title={t('chat.unsendRefusedTitle')}
-      description={t('chat.unsendRefused', { name })}
-      onClose={closeSheet}
-    >
-      <Button variant="secondary" label={t('common.close')} onPress={closeSheet} />
-    </Sheet>
+    <NoticeSheet isOpen={isOpen} title={t('chat.unsendRefusedTitle')} description={t('chat.unsendRefused', { name })} onClose={() => setIsOpen(false)} />
   );
 }

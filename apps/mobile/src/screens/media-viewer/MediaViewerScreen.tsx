@@ -1,6 +1,6 @@
 import { type ReactElement, useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Header, Screen, showToast } from '../../components';
+import { Header, LoadFailure, Screen, showToast } from '../../components';
 import { loadMediaAround } from '../../database/album-queries';
 import { hasLocalFile } from '../../database/attachment';
 import type { AttachmentMessage } from '../../database/attachment-queries';
@@ -8,7 +8,6 @@ import { useChat, useIsScreenVisible } from '../../hooks';
 import type { ScreenProps } from '../../navigation/routes';
 import { createThemedStyles } from '../../theme';
 import { logRejection } from '../../utils/errors';
-import { LoadFailure } from '../attachments/LoadFailure';
 import { useDecryptedUri } from '../attachments/use-decrypted-uri';
 import { useLiveQuery } from '../attachments/use-live-query';
 import { useVideoPlayback } from '../attachments/use-video-playback';

@@ -29,9 +29,9 @@ export function ViewerPage({ message, isCurrent, videoView }: ViewerPageProps): 
   const { uri, error } = useDecryptedUri(needsCopy ? message : null);
   const [isUndecodable, setIsUndecodable] = useState(false);
 
-  function getProblemText(): string | null {
+  function getErrorText(): string | null {
     if (error) return formatError(error);
-    return isUndecodable ? t('media.errors.cannotOpen') : transfer.problemText;
+    return isUndecodable ? t('media.errors.cannotOpen') : transfer.errorText;
   }
 
   return (
@@ -52,7 +52,7 @@ export function ViewerPage({ message, isCurrent, videoView }: ViewerPageProps): 
         {isCurrent && videoView}
         {needsCopy && !isPhoto && !uri && !error && <Spinner size="large" color="white" />}
       </View>
-      {isCurrent && <TransferOverlay transfer={{ ...transfer, problemText: getProblemText() }} />}
+      {isCurrent && <TransferOverlay transfer={{ ...transfer, errorText: getErrorText() }} />}
     </>
   );
 }

@@ -5,7 +5,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Button, IconButton, Text } from '../../components';
+import { Button, IconButton, Text, UserText } from '../../components';
 import { hasLocalFile } from '../../database/attachment';
 import type { AttachmentMessage } from '../../database/attachment-queries';
 import { useFormatters, useNow, usePartner } from '../../hooks';
@@ -41,7 +41,7 @@ export function ViewerToolbars({ message, children }: ViewerToolbarsProps): Reac
           <IconButton icon={X} label={t('common.close')} onPress={() => navigation.goBack()} />
           <View style={styles.title}>
             <Text role="heading" weight={600} numberOfLines={1}>
-              {message.fromMe ? t('media.you') : partner.name}
+              {message.fromMe ? t('chat.you') : partner.name}
             </Text>
             <Text variant="caption" numberOfLines={1}>
               {`${formatDay(message.sentAt, now)} · ${formatTime(message.sentAt)}`}
@@ -53,7 +53,7 @@ export function ViewerToolbars({ message, children }: ViewerToolbarsProps): Reac
       <View style={[styles.toolbar, { paddingBottom: insets.bottom }]}>
         {message.body !== null && (
           <ScrollView style={styles.captionScroll} contentContainerStyle={styles.caption}>
-            <Text>{message.body}</Text>
+            <UserText text={message.body} />
           </ScrollView>
         )}
         {children}

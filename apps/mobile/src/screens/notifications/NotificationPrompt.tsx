@@ -1,19 +1,10 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { ConfirmSheet, Logo, Text } from '../../components';
+import { ConfirmSheet, Logo, Text, Tile } from '../../components';
 import { useConversation, useHasEnded, usePartner, useServices } from '../../hooks';
 import { isPromptDue, markPromptAnswered } from '../../notifications/permission-prompt';
-import {
-  AVATAR_RADIUS_RATIO,
-  createThemedStyles,
-  iconSizes,
-  radii,
-  sizes,
-  spacing,
-  ThemeProvider,
-  themes,
-} from '../../theme';
+import { createThemedStyles, iconSizes, radii, sizes, spacing, ThemeProvider } from '../../theme';
 import { logRejection } from '../../utils/errors';
 
 const APP_NAME = 'Twonook';
@@ -25,11 +16,7 @@ function SampleNotification(): ReactElement {
   const styles = useStyles();
   return (
     <View aria-hidden style={styles.sample}>
-      <View style={styles.appIcon}>
-        <ThemeProvider name="brand">
-          <Logo size={iconSizes.xl} />
-        </ThemeProvider>
-      </View>
+      <ThemeProvider name="brand"><Tile size={APP_ICON_SIZE} color="background"><Logo size={iconSizes.xl} /></Tile></ThemeProvider>
       <View style={styles.texts}>
         <Text variant="secondary" weight={600}>
           {APP_NAME}
@@ -85,13 +72,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.pressed,
   },
-  appIcon: {
-    width: APP_ICON_SIZE,
-    height: APP_ICON_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: APP_ICON_SIZE * AVATAR_RADIUS_RATIO,
-    backgroundColor: themes.brand.colors.background,
-  },
-  texts: { flex: 1 },
+    texts: { flex: 1 },
 }));

@@ -1,11 +1,9 @@
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput, View } from 'react-native';
-import { IconButton, useTextStyle } from '../../components';
-import { useAppNavigation } from '../../navigation/routes';
-import { createThemedStyles, iconSizes, radii, sizes, spacing, useTheme } from '../../theme';
+import { View } from 'react-native';
+import { Header, IconButton, TextInput } from '../../components';
+import { createThemedStyles, iconSizes, radii, sizes, spacing } from '../../theme';
 
 interface SearchHeaderProps {
   query: string;
@@ -15,18 +13,8 @@ interface SearchHeaderProps {
 export function SearchHeader({ query, onChange }: SearchHeaderProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const navigation = useAppNavigation();
-  const { colors, isDark } = useTheme();
-  const { fontFamily, fontSize } = useTextStyle('body', query);
-  return (
-    <View style={styles.header}>
-      <IconButton
-        icon={ChevronLeft}
-        isDirectional
-        color="textAccent"
-        label={t('common.back')}
-        onPress={() => navigation.goBack()}
-      />
+    return (
+    <Header hasBorder>
       <View style={styles.field}>
         <TextInput
           autoFocus
@@ -35,14 +23,9 @@ export function SearchHeader({ query, onChange }: SearchHeaderProps): ReactEleme
           enterKeyHint="search"
           aria-label={t('search.placeholder')}
           placeholder={t('search.placeholder')}
-          placeholderTextColor={colors.textSecondary}
-          selectionColor={colors.accent}
-          cursorColor={colors.textAccent}
-          keyboardAppearance={isDark ? 'dark' : 'light'}
-          maxFontSizeMultiplier={2}
-          value={query}
+                    value={query}
           onChangeText={onChange}
-          style={[styles.input, { fontFamily, fontSize }]}
+          style={styles.input}
         />
         {query !== '' && (
           <IconButton
@@ -54,27 +37,18 @@ export function SearchHeader({ query, onChange }: SearchHeaderProps): ReactEleme
           />
         )}
       </View>
-    </View>
-  );
+</Header>
+);
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  header: {
-    minHeight: sizes.header,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.xxs,
-    paddingStart: spacing.sm - spacing.xxs,
-    paddingEnd: spacing.lg,
-    paddingVertical: spacing.xs,
-    borderBottomWidth: sizes.border,
-    borderBottomColor: colors.border,
-  },
-  field: {
+    field: {
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    borderRadius: radii.control,
+    marginEnd: spacing.md - spacing.xxs,
+marginVertical: spacing.xs,
+borderRadius: radii.control,
     backgroundColor: colors.surface,
   },
   input: {
@@ -82,6 +56,5 @@ const useStyles = createThemedStyles((colors) => ({
     minWidth: 0,
     minHeight: sizes.touchTarget,
     paddingHorizontal: spacing.md,
-    color: colors.textPrimary,
-  },
+      },
 }));

@@ -1,14 +1,13 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Text, Touchable } from '../../components';
+import { Text, Touchable, UserText } from '../../components';
 import type { Message } from '../../database/message';
-import { useChat, useFormatters, useLayoutDirection, usePartner } from '../../hooks';
+import { useChat, useFormatters, usePartner } from '../../hooks';
 import { useAppNavigation } from '../../navigation/routes';
 import { buildExcerpt } from '../../search/excerpt';
 import { parseSearchTerms } from '../../search/text-folding';
-import { createThemedStyles, hasNonLatinLetters, radii, sizes, spacing } from '../../theme';
-import { getTextDirection } from '../chat/bubble/bubble-layout';
+import { createThemedStyles, radii, sizes, spacing } from '../../theme';
 
 /** More than two lines can show. A long message can match one letter hundreds of times. */
 const MAX_SEGMENT_COUNT = 60;
@@ -30,9 +29,7 @@ export const SearchResultRow = memo(function SearchResultRow({
   const { serverClock } = useChat().conversation;
   const body = message.body ?? '';
   const segments = buildExcerpt(body, parseSearchTerms(query)).slice(0, MAX_SEGMENT_COUNT);
-  const directionStyle = { writingDirection: getTextDirection(body, useLayoutDirection()) };
-  const isLatin = !hasNonLatinLetters(body);
-
+  
   return (
     <Touchable
       testID="search-result"
@@ -48,23 +45,11 @@ export const SearchResultRow = memo(function SearchResultRow({
             {formatDay(message.sentAt, serverClock.getTime())}
           </Text>
         </View>
-        <Text isLatin={isLatin} numberOfLines={2} style={directionStyle}>
-          {segments.map(({ text, range }, index) =>
-            range ? (
-              <Text
-                key={index}
-                testID="search-match"
-                isLatin={isLatin}
-                color="onAccent"
-                style={[directionStyle, styles.match]}
-              >
-                {text}
-              </Text>
-            ) : (
-              text
-            ),
-          )}
-        </Text>
+        <UserText text={body} numberOfLines={2}>
+{segments.map(({ text, range }, index) =>
+range ? (<UserText key={index} testID="search-match" text={body} color="onAccent" style={styles.match}>{text}</UserText>) : (text),
+)}
+</UserText>
       </View>
     </Touchable>
   );

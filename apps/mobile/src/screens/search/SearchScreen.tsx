@@ -1,12 +1,11 @@
 import { FlashList } from '@shopify/flash-list';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import { Button, EmptyState, Screen, Spinner } from '../../components';
+import { EmptyState, LoadFailure, Screen, Spinner } from '../../components';
 import { useAnnouncement } from '../../hooks';
 import { SearchHeader } from './SearchHeader';
 import { SearchResultRow } from './SearchResultRow';
@@ -29,13 +28,7 @@ export function SearchScreen(): ReactElement {
   const { query, results, hasFailed, startSearch, loadNextPage } = useSearchResults();
 
   function renderPlaceholder(): ReactElement {
-    if (hasFailed) {
-      return (
-        <EmptyState icon={CircleAlert} isError title={t('errors.crashTitle')}>
-          <Button label={t('common.retry')} onPress={() => startSearch(query)} />
-        </EmptyState>
-      );
-    }
+    if (hasFailed) return <LoadFailure onRetry={() => startSearch(query)} />;
     // The first request waits for the index to catch up.
     if (!results && query.trim() !== '') return <Spinner />;
     if (results && results.query.trim() !== '') return <NoResults />;

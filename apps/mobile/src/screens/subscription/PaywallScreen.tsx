@@ -3,7 +3,7 @@ import { Header, ScrollScreen } from '../../components';
 import { useChat } from '../../hooks';
 import type { ScreenProps } from '../../navigation/routes';
 import { PaywallCheckout } from './PaywallCheckout';
-import { PaywallPitch } from './PaywallPitch';
+import { PaywallBenefits } from './PaywallBenefits';
 
 export function PaywallScreen({ route }: ScreenProps<'Paywall'>): ReactElement {
   const { calls } = useChat();
@@ -14,7 +14,7 @@ export function PaywallScreen({ route }: ScreenProps<'Paywall'>): ReactElement {
       header={<Header leading="close" />}
       footer={<PaywallCheckout startRequestedCall={startRequestedCall} />}
     >
-      <PaywallPitch />
+      <PaywallBenefits />
     </ScrollScreen>
   );
 }

@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import { Text } from '../../components';
 import { useChat } from '../../hooks';
 import { formatClockDuration } from '../../i18n/formatters';
-import { createThemedStyles, radii, spacing } from '../../theme';
+import { createThemedStyles, MAX_BAR_TEXT_SCALE, radii, spacing } from '../../theme';
 
 export function RecordingTime(): ReactElement {
   const styles = useStyles();
@@ -14,7 +14,7 @@ export function RecordingTime(): ReactElement {
   return (
     <View style={styles.row}>
       <View style={[styles.dot, isRecording && styles.recordingDot]} />
-      <Text role="timer" weight={500} isTabular maxFontSizeMultiplier={1.4}>
+      <Text role="timer" weight={500} isTabular maxFontSizeMultiplier={MAX_BAR_TEXT_SCALE}>
         {time}
       </Text>
     </View>

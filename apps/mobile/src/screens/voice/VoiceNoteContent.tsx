@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { Icon, Text, Touchable } from '../../components';
 import { useChat, useFormatters } from '../../hooks';
 import { formatClockDuration } from '../../i18n/formatters';
-import { createThemedStyles, iconSizes, radii, sizes, spacing } from '../../theme';
+import { createThemedStyles, iconSizes, MAX_BAR_TEXT_SCALE, radii, sizes, spacing } from '../../theme';
 import {
   ACCENT_COLORS,
   CONTENT_WIDTH,
@@ -32,7 +32,7 @@ function SpeedButton({ playback }: { playback: VoicePlayback }): ReactElement {
         variant="caption"
         weight={600}
         isCentered
-        maxFontSizeMultiplier={1.2}
+        maxFontSizeMultiplier={MAX_BAR_TEXT_SCALE}
         style={styles.speed}
       >
         {speed}
@@ -50,7 +50,7 @@ export function VoiceNoteContent({
   const { t } = useTranslation();
   const styles = useStyles();
   const { readTracker } = useChat();
-  const { status, percent, problemText, action: transferAction } = useTransfer(message);
+  const { status, percent, errorText, action: transferAction } = useTransfer(message);
   const playback = useVoicePlayback(message, () => readTracker.markOpened(message));
   const { fromMe, attachment } = message;
   const colors = fromMe ? ACCENT_COLORS : SURFACE_COLORS;
@@ -96,9 +96,9 @@ export function VoiceNoteContent({
           </View>
         </View>
       </View>
-      {problemText !== null && (
+      {errorText !== null && (
         <Text variant="caption" color={colors.error}>
-          {problemText}
+          {errorText}
         </Text>
       )}
     </View>

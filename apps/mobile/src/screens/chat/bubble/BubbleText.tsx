@@ -1,12 +1,12 @@
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Text } from '../../../components';
+import { UserText } from '../../../components';
 import type { Message } from '../../../database/message';
 import { useLayoutDirection, useOpenUrl } from '../../../hooks';
 import { findLinks } from '../../../search/links';
 import { splitText } from '../../../search/text-segments';
-import { hasNonLatinLetters, spacing } from '../../../theme';
-import { canShareLastLine, getTextDirection } from './bubble-layout';
+import { spacing } from '../../../theme';
+import { canShareLastLine } from './bubble-layout';
 import { BubbleFooter, FooterSpacer } from './BubbleFooter';
 
 interface BubbleTextProps {
@@ -27,44 +27,21 @@ export function BubbleText({
   const layoutDirection = useLayoutDirection();
   const segments = useMemo(() => splitText(body, findLinks(body)), [body]);
   const isFooterInline = numberOfLines === undefined && canShareLastLine(body, layoutDirection);
-  const directionStyle = { writingDirection: getTextDirection(body, layoutDirection) };
-  const isLatin = !hasNonLatinLetters(body);
   const { fromMe } = message;
+const color = fromMe ? 'onAccent' : 'textPrimary';
 
   return (
     <View style={styles.container}>
-      <Text
-        isLatin={isLatin}
-        color={fromMe ? 'onAccent' : 'textPrimary'}
-        numberOfLines={numberOfLines}
-        style={directionStyle}
-      >
-        {segments.map(({ text, range: link }, index) =>
-          link ? (
-            <Text
-              key={index}
-              role="link"
-              isLatin={isLatin}
-              color={fromMe ? 'onAccent' : 'textAccent'}
-              onPress={() => openUrl(link.href)}
-              onLongPress={onLongPress}
-              style={[directionStyle, styles.link]}
-            >
-              {text}
-            </Text>
-          ) : (
-            <Text
-              key={index}
-              isLatin={isLatin}
-              color={fromMe ? 'onAccent' : 'textPrimary'}
-              style={directionStyle}
-            >
-              {text}
-            </Text>
-          ),
-        )}
-        {isFooterInline && <FooterSpacer message={message} />}
-      </Text>
+<UserText text={body} color={color} numberOfLines={numberOfLines}>
+{segments.map(({ text, range: link }, index) =>
+link ? (
+<UserText key={index} text={body} role="link" color={fromMe ? 'onAccent' : 'textAccent'} onPress={() => openUrl(link.href)} onLongPress={onLongPress} style={styles.link}>{text}</UserText>
+) : (
+<UserText key={index} text={body} color={color}>{text}</UserText>
+),
+)}
+{isFooterInline && <FooterSpacer message={message} />}
+</UserText>
       <View style={isFooterInline ? styles.inlineFooter : styles.separateFooter}>
         <BubbleFooter message={message} backdrop={fromMe ? 'accent' : 'surface'} />
       </View>

@@ -5,13 +5,12 @@ import Video from 'lucide-react-native/icons/video';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Icon, Text } from '../../../components';
+import { Icon, Text, UserText } from '../../../components';
 import type { Quote } from '../../../database/message';
-import { useLayoutDirection, usePartner } from '../../../hooks';
+import { usePartner } from '../../../hooks';
 import { isAttachmentType } from '../../../messaging/message-rules';
 import { iconSizes, spacing, type ColorName } from '../../../theme';
 import { getPreviewText } from '../message-text';
-import { getTextDirection } from './bubble-layout';
 
 const ATTACHMENT_ICONS = { image: Image, video: Video, file: FileText, voice: Mic };
 
@@ -36,8 +35,7 @@ export function QuotePreview({
   const { t } = useTranslation();
   const partnerLabel = usePartner().name;
   const text = getPreviewText(t, quote).replace(/\s+/g, ' ');
-  const writingDirection = getTextDirection(text, useLayoutDirection());
-  return (
+    return (
     <>
       {quote && (
         <Text variant="caption" weight={600} color={titleColor} numberOfLines={1}>
@@ -48,14 +46,7 @@ export function QuotePreview({
         {quote && isAttachmentType(quote.type) && (
           <Icon icon={ATTACHMENT_ICONS[quote.type]} size={iconSizes.sm} color={textColor} />
         )}
-        <Text
-          variant="caption"
-          color={textColor}
-          numberOfLines={numberOfLines}
-          style={[styles.text, { writingDirection }]}
-        >
-          {text}
-        </Text>
+        <UserText text={text} variant="caption" color={textColor} numberOfLines={numberOfLines} style={styles.text} />
       </View>
     </>
   );

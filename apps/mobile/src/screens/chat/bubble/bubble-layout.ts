@@ -1,9 +1,9 @@
-import { direction } from 'direction';
+import { getTextDirection } from '../../../i18n/text-direction';
+import type { LayoutDirection } from '../../../platform/layout';
 import type { Message } from '../../../database/message';
 import { hasContent } from '../../../messaging/message-rules';
 import { isLargeEmojiText } from '../emoji-text';
 
-type Direction = 'ltr' | 'rtl';
 
 export type BubbleKind = 'placeholder' | 'largeEmoji' | 'filled';
 
@@ -13,14 +13,9 @@ export function getBubbleKind(message: Message): BubbleKind {
   return isPlainText && isLargeEmojiText(message.body ?? '') ? 'largeEmoji' : 'filled';
 }
 
-/** The direction of the first letter in `text`. Digits, punctuation and emoji have none. */
-export function getTextDirection(text: string, fallback: Direction): Direction {
-  const letterDirection = direction(/\p{L}/u.exec(text)?.[0] ?? '');
-  return letterDirection === 'neutral' ? fallback : letterDirection;
-}
 
 /** The footer can share the last line only when that line ends on the footer's side. */
-export function canShareLastLine(text: string, layoutDirection: Direction): boolean {
+export function canShareLastLine(text: string, layoutDirection: LayoutDirection): boolean {
   const lastParagraph = text.slice(text.lastIndexOf('\n') + 1);
   return [text, lastParagraph].every(
     (part) => getTextDirection(part, layoutDirection) === layoutDirection,

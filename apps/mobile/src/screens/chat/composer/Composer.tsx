@@ -1,17 +1,16 @@
+import { ComposerError } from './ComposerError';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Check from 'lucide-react-native/icons/check';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Reply from 'lucide-react-native/icons/reply';
-import { useEffect, useRef, type ComponentRef, type ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput, useWindowDimensions, View } from 'react-native';
-import { ErrorText, IconButton, Text, useTextStyle } from '../../../components';
-import { useFormatters, useLayoutDirection, usePartner } from '../../../hooks';
-import { MAX_BODY_LENGTH } from '../../../messaging/message-rules';
-import { createThemedStyles, sizes, spacing, typeScale, useTheme } from '../../../theme';
+import { useWindowDimensions, View, type TextInputInstance } from 'react-native';
+import { IconButton, TextInput } from '../../../components';
+import { usePartner } from '../../../hooks';
+import { createThemedStyles, sizes, spacing, typeScale } from '../../../theme';
 import { AttachmentButtons } from '../../attachments/AttachmentButtons';
 import { VoiceRecorder } from '../../voice/VoiceRecorder';
-import { getTextDirection } from '../bubble/bubble-layout';
 import { ComposerTarget } from './ComposerTarget';
 import { useComposer, type ComposerOptions } from './use-composer';
 
@@ -28,14 +27,10 @@ export function Composer({ onCloseReply, ...options }: ComposerProps): ReactElem
   const { replyTarget, editTarget, onCloseEdit, onSent } = options;
   const { t } = useTranslation();
   const styles = useStyles();
-  const { colors, isDark } = useTheme();
-  const { formatNumber } = useFormatters();
-  const { width, height, fontScale } = useWindowDimensions();
+    const { width, height, fontScale } = useWindowDimensions();
   const { text, excessCount, errorText, changeText, submitText } = useComposer(options);
-  const inputRef = useRef<ComponentRef<typeof TextInput>>(null);
-  const textStyle = useTextStyle('body', text);
-  const writingDirection = getTextDirection(text, useLayoutDirection());
-  const label = t('chat.placeholder', { name: usePartner().name });
+  const inputRef = useRef<TextInputInstance>(null);
+    const label = t('chat.placeholder', { name: usePartner().name });
   // A multiline input wraps its placeholder instead of truncating it.
   const isLabelShort = label.length * AVERAGE_CHARACTER_WIDTH * fontScale <= width - BUTTONS_WIDTH;
   const isBlank = text.trim() === '';
@@ -59,18 +54,7 @@ export function Composer({ onCloseReply, ...options }: ComposerProps): ReactElem
       {replyTarget && !editTarget && (
         <ComposerTarget icon={Reply} message={replyTarget} onClose={onCloseReply} />
       )}
-      {errorText !== null && (
-        <View style={styles.error}>
-          <View style={styles.errorText}>
-            <ErrorText text={errorText} />
-          </View>
-          {excessCount > 0 && (
-            <Text variant="caption" color="textError" weight={600} isTabular>
-              {`${formatNumber(MAX_BODY_LENGTH + excessCount)}/${formatNumber(MAX_BODY_LENGTH)}`}
-            </Text>
-          )}
-        </View>
-      )}
+      {errorText !== null && <ComposerError text={errorText} excessCount={excessCount} />}
       <View style={[styles.row, !editTarget && styles.rowWithButtons]}>
         {!editTarget && <AttachmentButtons replyToId={replyToId} onSent={onSent} />}
         <TextInput
@@ -79,18 +63,9 @@ export function Composer({ onCloseReply, ...options }: ComposerProps): ReactElem
           multiline
           aria-label={label}
           placeholder={isLabelShort ? label : t('chat.shortPlaceholder')}
-          placeholderTextColor={colors.textSecondary}
-          selectionColor={colors.accent}
-          cursorColor={colors.textAccent}
-          keyboardAppearance={isDark ? 'dark' : 'light'}
-          maxFontSizeMultiplier={2}
-          value={text}
+                    value={text}
           onChangeText={changeText}
-          style={[
-            textStyle,
-            styles.input,
-            { writingDirection, maxHeight: height * MAX_INPUT_HEIGHT_RATIO },
-          ]}
+          style={[styles.input, { maxHeight: height * MAX_INPUT_HEIGHT_RATIO }]}
         />
         {isBlank && !editTarget ? (
           <VoiceRecorder replyToId={replyToId} onSent={onSent} />
@@ -110,23 +85,12 @@ export function Composer({ onCloseReply, ...options }: ComposerProps): ReactElem
 
 const useStyles = createThemedStyles((colors) => ({
   composer: { borderTopWidth: sizes.border, borderTopColor: colors.border },
-  error: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    flexWrap: 'wrap',
-    justifyContent: 'flex-end',
-    columnGap: spacing.md,
-    paddingTop: spacing.md,
-    paddingHorizontal: spacing.lg,
-  },
-  errorText: { flexGrow: 1, flexBasis: '70%' },
-  row: { flexDirection: 'row', alignItems: 'flex-end', padding: spacing.sm },
+    row: { flexDirection: 'row', alignItems: 'flex-end', padding: spacing.sm },
   rowWithButtons: { paddingStart: spacing.xs },
   input: {
     flex: 1,
     minHeight: sizes.touchTarget,
     paddingHorizontal: spacing.sm,
     paddingVertical: (sizes.touchTarget - typeScale.body.lineHeight) / 2,
-    color: colors.textPrimary,
-  },
+      },
 }));

@@ -6,10 +6,10 @@ import { View } from 'react-native';
 import { Avatar, Icon, Text, Touchable } from '../../../components';
 import { useConversation, useHasEnded, usePartner } from '../../../hooks';
 import { useAppNavigation } from '../../../navigation/routes';
-import { createThemedStyles, iconSizes, sizes, spacing } from '../../../theme';
+import { createThemedStyles, iconSizes, MAX_BAR_TEXT_SCALE, sizes, spacing } from '../../../theme';
 import { CallButtons } from '../../call/CallButtons';
 import { ChatMenu } from './ChatMenu';
-import { HEADER_MAX_FONT_SCALE, PartnerStatus } from './PartnerStatus';
+import { PartnerStatus } from './PartnerStatus';
 
 export function ChatHeader(): ReactElement {
   const { t } = useTranslation();
@@ -33,7 +33,7 @@ export function ChatHeader(): ReactElement {
             <Text
               variant="header"
               numberOfLines={1}
-              maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
+              maxFontSizeMultiplier={MAX_BAR_TEXT_SCALE}
               style={styles.name}
             >
               {name}

@@ -7,12 +7,10 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { Icon, Text } from '../../../components';
 import { useChat, useConversation, useFormatters, useNow, usePartner, useSession } from '../../../hooks';
-import { iconSizes, spacing, type ColorName } from '../../../theme';
+import { iconSizes, MAX_BAR_TEXT_SCALE, spacing, type ColorName } from '../../../theme';
 import { SECOND_MS } from '../../../utils/time';
 import { formatPartnerTime } from './partner-time';
 
-/** Like a system navigation bar, the header grows less than the content. */
-export const HEADER_MAX_FONT_SCALE = 1.3;
 /** A middle dot and an en space, which is as wide as the gap between items. */
 const SEPARATOR = '·\u2002';
 const NO_BREAK_SPACE = '\u00A0';
@@ -33,7 +31,7 @@ function StatusItem({ text, label, icon, color = 'textSecondary' }: StatusItemPr
         variant="caption"
         color={color}
         numberOfLines={1}
-        maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_BAR_TEXT_SCALE}
         style={styles.text}
       >
         {text}
@@ -59,7 +57,7 @@ export function PartnerStatus({ isVerified }: { isVerified: boolean }): ReactEle
   return (
     <View>
       {/* A blank line sets the height, at any text size. */}
-      <Text aria-hidden variant="caption" maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}>
+      <Text aria-hidden variant="caption" maxFontSizeMultiplier={MAX_BAR_TEXT_SCALE}>
         {NO_BREAK_SPACE}
       </Text>
       <View testID="chat-status" style={[StyleSheet.absoluteFill, styles.line]}>

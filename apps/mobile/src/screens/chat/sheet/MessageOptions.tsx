@@ -67,7 +67,7 @@ const copyText = useCopyText();
           trailing={
             message.state !== 'queued' && (
               <Text variant="caption" color="textSecondary" isTabular>
-                {t('chat.actions.timeLeft', { time: formatCountdown(unsendTimeLeftMs) })}
+                {t('format.timeLeft', { time: formatCountdown(unsendTimeLeftMs) })}
               </Text>
             )
           }

@@ -24,7 +24,7 @@ function Benefit({ icon, text }: { icon: LucideIcon; text: string }): ReactEleme
   );
 }
 
-export function PaywallPitch(): ReactElement {
+export function PaywallBenefits(): ReactElement {
   const { t } = useTranslation();
   const ownProfile = useStore(useSession().profile.store);
   const partner = usePartner();
