@@ -9,15 +9,12 @@ import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-const ICON_COLORS = { info: 'textAccent', warning: 'textError', status: 'background' } as const;
-
 interface BannerProps {
   icon: LucideIcon;
   text: string;
   /** A smaller second line. Its changes are not announced, so it can hold a counter. */
   detail?: string;
-  /** `status` is the slim inverted bar, as for "Waiting for network". */
-  tone?: keyof typeof ICON_COLORS;
+  isWarning?: boolean;
   action?: { label: string; onPress: () => void };
   onClose?: () => void;
 }
@@ -27,26 +24,17 @@ export function Banner({
   icon,
   text,
   detail,
-  tone = 'info',
+  isWarning = false,
   action,
   onClose,
 }: BannerProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const isStatus = tone === 'status';
   return (
-    <View
-      role="status"
-      aria-live={detail === undefined ? 'polite' : 'off'}
-      style={[styles.banner, isStatus && styles.statusBanner]}
-    >
-      <Icon icon={icon} size={isStatus ? iconSizes.sm : iconSizes.md} color={ICON_COLORS[tone]} />
-      <View style={isStatus ? styles.statusText : styles.text}>
-        <Text
-          maxFontSizeMultiplier={MAX_BAR_TEXT_SCALE}
-          variant="secondary"
-          color={isStatus ? 'background' : 'textPrimary'}
-        >
+    <View role="status" aria-live={detail === undefined ? 'polite' : 'off'} style={styles.banner}>
+      <Icon icon={icon} size={iconSizes.md} color={isWarning ? 'textError' : 'textAccent'} />
+      <View style={styles.text}>
+        <Text maxFontSizeMultiplier={MAX_BAR_TEXT_SCALE} variant="secondary">
           {text}
         </Text>
         {detail !== undefined && (
@@ -90,9 +78,7 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: spacing.lg,
     backgroundColor: colors.surface,
   },
-  statusBanner: { justifyContent: 'center', gap: spacing.sm, backgroundColor: colors.textPrimary },
   text: { flex: 1, paddingVertical: spacing.md },
-  statusText: { flexShrink: 1, paddingVertical: spacing.sm - spacing.xxs },
   close: { marginStart: -spacing.sm, marginEnd: -spacing.md },
   action: {
     minWidth: sizes.touchTarget,

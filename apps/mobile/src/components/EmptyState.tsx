@@ -1,4 +1,3 @@
-import { Tile } from './Tile';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -7,6 +6,7 @@ import { Headline } from './Headline';
 import { Icon } from './Icon';
 import { Logo } from './Logo';
 import { Text } from './Text';
+import { Tile } from './Tile';
 
 const TILE_SIZE = 72;
 
@@ -28,11 +28,13 @@ export function EmptyState({
   isError = false,
   children,
 }: EmptyStateProps): ReactElement {
-    return (
+  return (
     <View style={styles.container}>
       {icon ? (
         <Tile size={TILE_SIZE}>
-          <Icon icon={icon} size={iconSizes.xl} color={isError ? 'textError' : 'textAccent'} /></Tile>) : (
+          <Icon icon={icon} size={iconSizes.xl} color={isError ? 'textError' : 'textAccent'} />
+        </Tile>
+      ) : (
         <Logo />
       )}
       <Headline variant="title" isCentered style={styles.title}>
@@ -56,7 +58,7 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     padding: spacing.xl,
   },
-    title: { alignSelf: 'stretch', marginTop: spacing.sm },
+  title: { alignSelf: 'stretch', marginTop: spacing.sm },
   body: { width: '100%', maxWidth: 300 },
   actions: { gap: spacing.md, marginTop: spacing.md },
 });

@@ -9,11 +9,11 @@ import { IconButton } from './IconButton';
 import { Text } from './Text';
 
 interface HeaderProps {
-    title?: string;
+  title?: string;
   leading?: 'back' | 'close' | 'none';
   /** Defaults to true when there is a `title`. */
-hasBorder?: boolean;
-/** Aligned to the end of the remaining space. */
+  hasBorder?: boolean;
+  /** Aligned to the end of the remaining space. */
   children?: ReactNode;
 }
 
@@ -21,7 +21,7 @@ export function Header({
   title,
   leading = 'back',
   hasBorder = title !== undefined,
-children,
+  children,
 }: HeaderProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -38,19 +38,18 @@ children,
           onPress={goBack}
         />
       )}
-      {leading === 'close' && (
-        <IconButton icon={X} label={t('common.close')} onPress={goBack} />
+      {leading === 'close' && <IconButton icon={X} label={t('common.close')} onPress={goBack} />}
+      {title !== undefined && (
+        <Text
+          role="heading"
+          variant="header"
+          numberOfLines={2}
+          maxFontSizeMultiplier={MAX_BAR_TEXT_SCALE}
+          style={styles.title}
+        >
+          {title}
+        </Text>
       )}
-              {title !== undefined && (
-          <Text
-            role="heading"
-            variant="header"
-            numberOfLines={2}
-            maxFontSizeMultiplier={MAX_BAR_TEXT_SCALE} style={styles.title}
-          >
-            {title}
-          </Text>
-        )}
       <View style={styles.trailing}>{children}</View>
     </View>
   );
@@ -66,5 +65,5 @@ const useStyles = createThemedStyles((colors) => ({
   },
   bordered: { borderBottomWidth: sizes.border, borderBottomColor: colors.border },
   title: { flexShrink: 1 },
-trailing: { flex: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end' },
+  trailing: { flex: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end' },
 }));

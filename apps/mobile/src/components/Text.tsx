@@ -1,8 +1,17 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { useLanguage, useLayoutDirection } from '../hooks/use-localization';
-import { getTextStyle, hasNonLatinLetters, MAX_TEXT_SCALE, typeScale, useTheme, type ColorName, type FontWeight, type TextVariant, type TypeStyle } from '../theme';
-
+import {
+  getTextStyle,
+  hasNonLatinLetters,
+  MAX_TEXT_SCALE,
+  typeScale,
+  useTheme,
+  type ColorName,
+  type FontWeight,
+  type TextVariant,
+  type TypeStyle,
+} from '../theme';
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -14,7 +23,6 @@ export interface TextProps extends NativeTextProps {
   /** Overrides the font choice, which otherwise follows the language and a string child. */
   isLatin?: boolean;
 }
-
 
 export function useIsLatin(text: string): boolean {
   return useLanguage().isLatin && !hasNonLatinLetters(text);
@@ -33,13 +41,14 @@ export function Text({
   const { colors } = useTheme();
   const writingDirection = useLayoutDirection();
   const isLatinContent = useIsLatin(typeof props.children === 'string' ? props.children : '');
+  const { canUppercase = true } = useLanguage();
   const { maxScale = MAX_TEXT_SCALE }: TypeStyle = typeScale[variant];
   return (
     <NativeText
       maxFontSizeMultiplier={maxScale}
       {...props}
       style={[
-        getTextStyle(variant, isLatin ?? isLatinContent, weight),
+        getTextStyle(variant, isLatin ?? isLatinContent, { weight, canUppercase }),
         { color: colors[color], writingDirection },
         isCentered && { textAlign: 'center' },
         isTabular && { fontVariant: ['tabular-nums'] },

@@ -1,9 +1,9 @@
-import { TextInput, type TextInputProps } from './TextInput';
 import { useState, type ReactElement } from 'react';
-import { View, } from 'react-native';
+import { View } from 'react-native';
 import { createThemedStyles, radii, sizes, spacing } from '../theme';
 import { ErrorText } from './ErrorText';
 import { Text } from './Text';
+import { TextInput, type TextInputProps } from './TextInput';
 
 interface TextFieldProps extends Omit<TextInputProps, 'onFocus' | 'onBlur'> {
   label: string;
@@ -12,7 +12,7 @@ interface TextFieldProps extends Omit<TextInputProps, 'onFocus' | 'onBlur'> {
 
 export function TextField({ label, errorText, style, ...props }: TextFieldProps): ReactElement {
   const styles = useStyles();
-    const [isFocused, setIsFocused] = useState(false);
+  const [isFocused, setIsFocused] = useState(false);
   return (
     <View style={styles.field}>
       <Text aria-hidden variant="overline" color="textSecondary">
@@ -20,12 +20,12 @@ export function TextField({ label, errorText, style, ...props }: TextFieldProps)
       </Text>
       <TextInput
         aria-label={label}
-                {...props}
+        {...props}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
         style={[
           styles.input,
-                    isFocused && styles.focused,
+          isFocused && styles.focused,
           errorText ? styles.invalid : null,
           style,
         ]}
@@ -44,8 +44,8 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radii.control,
     borderWidth: sizes.border,
     borderColor: colors.border,
-        backgroundColor: colors.surface,
-      },
+    backgroundColor: colors.surface,
+  },
   // The accent is too close to the error colour to tell the two states apart.
   focused: { borderColor: colors.textSecondary },
   invalid: { borderColor: colors.textError },

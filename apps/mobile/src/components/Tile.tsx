@@ -11,10 +11,17 @@ interface TileProps {
 }
 
 /** A filled square with an icon at its centre. */
-export function Tile({ size, color = 'surface', radius = size * AVATAR_RADIUS_RATIO, children }: TileProps): ReactElement {
+export function Tile({
+  size,
+  color = 'surface',
+  radius = size * AVATAR_RADIUS_RATIO,
+  children,
+}: TileProps): ReactElement {
   const backgroundColor = useTheme().colors[color];
   return (
-    <View style={[styles.tile, { width: size, height: size, borderRadius: radius, backgroundColor }]}>
+    <View
+      style={[styles.tile, { width: size, height: size, borderRadius: radius, backgroundColor }]}
+    >
       {children}
     </View>
   );

@@ -73,7 +73,7 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
     borderRadius: radii.bubble,
-    backgroundColor: colors.partner,
+    backgroundColor: colors.notice,
   },
   text: { flexShrink: 1 },
 }));

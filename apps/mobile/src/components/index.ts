@@ -15,6 +15,7 @@ export { IconButton } from './IconButton';
 export { LoadFailure } from './LoadFailure';
 export { Logo } from './Logo';
 export { NoticeSheet } from './NoticeSheet';
+export { OfflineBar } from './OfflineBar';
 export { PermissionSheet } from './PermissionSheet';
 export { ProgressBar } from './ProgressBar';
 export { Row } from './Row';

@@ -1,6 +1,6 @@
-import { useErrorFormatter } from './use-error-formatter';
 import { useRef, useState } from 'react';
 import { logError } from '../utils/errors';
+import { useErrorFormatter } from './use-error-formatter';
 
 export interface AsyncAction<Args extends unknown[]> {
   /** Does nothing while a previous run is pending. */

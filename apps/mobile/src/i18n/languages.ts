@@ -4,6 +4,8 @@ export interface Language {
   nativeName: string;
   isLatin: boolean;
   direction: LayoutDirection;
+  /** False where `textTransform` misspells words: it ignores the language, and drops the dot of İ. */
+  canUppercase?: boolean;
 }
 
 /** In the order of the language list: by script, then by native name. */
@@ -22,7 +24,7 @@ export const LANGUAGES = {
   fi: { nativeName: 'Suomi', isLatin: true, direction: 'ltr' },
   sv: { nativeName: 'Svenska', isLatin: true, direction: 'ltr' },
   vi: { nativeName: 'Tiếng Việt', isLatin: true, direction: 'ltr' },
-  tr: { nativeName: 'Türkçe', isLatin: true, direction: 'ltr' },
+  tr: { nativeName: 'Türkçe', isLatin: true, direction: 'ltr', canUppercase: false },
   el: { nativeName: 'Ελληνικά', isLatin: false, direction: 'ltr' },
   ru: { nativeName: 'Русский', isLatin: false, direction: 'ltr' },
   uk: { nativeName: 'Українська', isLatin: false, direction: 'ltr' },

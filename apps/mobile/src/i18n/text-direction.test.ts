@@ -8,4 +8,3 @@ test.each([
 ] as const)('%j in a %s layout is %s', (text, layoutDirection, expected) => {
   expect(getTextDirection(text, layoutDirection)).toBe(expected);
 });
-

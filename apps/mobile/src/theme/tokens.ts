@@ -18,6 +18,8 @@ const brandColors = {
   background: '#07211F',
   surface: '#0F302D',
   sheet: '#0F302D',
+  /** Toasts and the offline bar, which have white content. */
+  notice: '#1E5750',
   textPrimary: '#F7EEE2',
   textSecondary: '#A3B5AD',
   textAccent: '#FF9273',
@@ -43,6 +45,7 @@ const lightColors: Colors = {
   background: '#FBF5EC',
   surface: '#F0E6D8',
   sheet: '#FBF5EC',
+  notice: '#10211F',
   textPrimary: '#10211F',
   textSecondary: '#56635E',
   textAccent: '#AE3F1E',

@@ -17,19 +17,29 @@ export function hasNonLatinLetters(text: string): boolean {
   return NON_LATIN_LETTER.test(text);
 }
 
+interface TextStyleOptions {
+  weight?: FontWeight;
+  canUppercase?: boolean;
+}
+
 /** The bundled font is Latin only. Other scripts get the system font, untracked and uncased. */
 export function getTextStyle(
   variant: TextVariant,
   isLatin: boolean,
-  weight: FontWeight = typeScale[variant].weight,
+  { weight = typeScale[variant].weight, canUppercase = true }: TextStyleOptions = {},
 ): TextStyle {
-  const { fontSize, lineHeight, tracking = 0, isUppercase }: TypeStyle = typeScale[variant];
+  // Without capitals, the overline size is too small to read.
+  const isUncasedOverline = variant === 'overline' && !(isLatin && canUppercase);
+  const {
+    fontSize,
+    lineHeight,
+    tracking = 0,
+    isUppercase,
+  }: TypeStyle = typeScale[isUncasedOverline ? 'caption' : variant];
   if (!isLatin) {
-    // Without capitals, the overline size is too small to read.
-    const systemFontSize = isUppercase ? typeScale.caption.fontSize : fontSize;
     return {
-      fontSize: systemFontSize,
-      lineHeight: Math.max(lineHeight, Math.round(systemFontSize * MIN_SYSTEM_LINE_HEIGHT_RATIO)),
+      fontSize,
+      lineHeight: Math.max(lineHeight, Math.round(fontSize * MIN_SYSTEM_LINE_HEIGHT_RATIO)),
       fontWeight: weight,
     };
   }

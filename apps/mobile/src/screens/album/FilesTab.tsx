@@ -18,7 +18,7 @@ function loadEntries({ conversation }: ChatServices, count: number): Promise<Alb
 }
 
 function AlbumFile({ message }: { message: AttachmentMessage }): ReactElement {
-    const dateText = useDateText(message.sentAt);
+  const dateText = useDateText(message.sentAt);
   return (
     <FileContent
       message={message}
@@ -35,7 +35,7 @@ function AlbumFile({ message }: { message: AttachmentMessage }): ReactElement {
 }
 
 function FileRow({ entries }: { entries: AlbumEntry[] }): ReactElement {
-    const [message] = useEntryMessages(entries);
+  const [message] = useEntryMessages(entries);
   return (
     <View style={styles.row}>{message && <AlbumFile key={message.id} message={message} />}</View>
   );
@@ -57,4 +57,4 @@ export function FilesTab(): ReactElement {
 const styles = StyleSheet.create({
   row: { minHeight: sizes.touchTarget + 2 * spacing.sm },
   file: { paddingStart: spacing.lg, paddingEnd: spacing.lg },
-  });
+});

@@ -36,7 +36,7 @@ async function loadEntries({ search }: ChatServices, count: number): Promise<Lin
 
 function LinkRow({ entry }: { entry: LinkEntry }): ReactElement {
   const { t } = useTranslation();
-    const navigation = useAppNavigation();
+  const navigation = useAppNavigation();
   const openUrl = useOpenUrl();
   const dateText = useDateText(entry.sentAt);
   return (
@@ -93,5 +93,5 @@ const styles = StyleSheet.create({
     paddingStart: spacing.lg,
     paddingVertical: spacing.sm,
   },
-    texts: { flex: 1 },
+  texts: { flex: 1 },
 });

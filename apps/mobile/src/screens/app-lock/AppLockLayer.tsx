@@ -8,7 +8,7 @@ import { LockScreen } from './LockScreen';
 /** Covers `children` while the app is locked. They stay mounted, so nothing in progress is lost. */
 export function AppLockLayer({ children }: { children: ReactNode }): ReactElement {
   const isLocked = useStore(useServices().appLock.store, (state) => state.isLocked);
-const isCallOnScreen = useIsCallOnScreen();
+  const isCallOnScreen = useIsCallOnScreen();
   return (
     <View style={styles.fill}>
       <View

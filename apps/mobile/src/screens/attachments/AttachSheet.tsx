@@ -27,7 +27,7 @@ interface AttachSheetProps {
 
 export function AttachSheet({ onSelect, ...props }: AttachSheetProps): ReactElement {
   const { t } = useTranslation();
-    const size = useFormatters().formatSize(MAX_FILE_SIZE);
+  const size = useFormatters().formatSize(MAX_FILE_SIZE);
   const texts = {
     library: { title: t('media.library'), hint: t('media.libraryHint') },
     camera: { title: t('media.camera'), hint: t('media.cameraHint') },
@@ -68,5 +68,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
   },
-    texts: { flex: 1 },
+  texts: { flex: 1 },
 });

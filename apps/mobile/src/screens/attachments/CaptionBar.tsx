@@ -16,8 +16,8 @@ interface CaptionBarProps {
 export function CaptionBar({ caption, sending, onChange }: CaptionBarProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-    const { errorText, isSending, sendItems } = sending;
-    const isTooLong = countExcessCharacters(caption) > 0;
+  const { errorText, isSending, sendItems } = sending;
+  const isTooLong = countExcessCharacters(caption) > 0;
 
   return (
     <View style={styles.bar}>
@@ -26,8 +26,8 @@ export function CaptionBar({ caption, sending, onChange }: CaptionBarProps): Rea
         <TextInput
           aria-label={t('media.caption')}
           placeholder={t('media.caption')}
-                    enterKeyHint="done"
-                    readOnly={isSending}
+          enterKeyHint="done"
+          readOnly={isSending}
           value={caption}
           onChangeText={onChange}
           style={styles.input}
@@ -60,6 +60,6 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: spacing.md,
     borderRadius: radii.control,
     backgroundColor: colors.pressed,
-      },
+  },
   spinner: { width: sizes.touchTarget },
 }));

@@ -28,7 +28,7 @@ export function FileContent({
   tileColor = 'background',
   onLongPress,
 }: FileContentProps): ReactElement {
-    const { action, percent, sizeText, errorText } = useTransfer(message);
+  const { action, percent, sizeText, errorText } = useTransfer(message);
   const share = useShareAction(message);
   const name = sanitizeFileName(message.attachment.name);
   const format = getExtension(name).slice(1).toUpperCase();
@@ -81,7 +81,7 @@ export function FileContent({
 const styles = StyleSheet.create({
   content: { gap: spacing.sm, padding: spacing.sm, paddingEnd: spacing.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-    texts: { flexGrow: 1, flexShrink: 1 },
+  texts: { flexGrow: 1, flexShrink: 1 },
   detailLine: {
     flexDirection: 'row',
     flexWrap: 'wrap',

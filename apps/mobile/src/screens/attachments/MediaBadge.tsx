@@ -20,7 +20,13 @@ export function MediaBadge({ durationMs, sizeText }: MediaBadgeProps): ReactElem
   return (
     <View pointerEvents="none" style={styles.badge}>
       {durationText !== undefined && <Icon icon={Video} size={iconSizes.xs} color="white" />}
-      <Text variant="timestamp" color="white" weight={500} isTabular maxFontSizeMultiplier={MAX_BAR_TEXT_SCALE}>
+      <Text
+        variant="timestamp"
+        color="white"
+        weight={500}
+        isTabular
+        maxFontSizeMultiplier={MAX_BAR_TEXT_SCALE}
+      >
         {text}
       </Text>
     </View>

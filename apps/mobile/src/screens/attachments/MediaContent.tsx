@@ -73,4 +73,4 @@ const useStyles = createThemedStyles((colors) => ({
     justifyContent: 'center',
     backgroundColor: colors.surface,
   },
-  }));
+}));

@@ -17,9 +17,8 @@ export interface BatchSend {
 }
 
 export function useBatchSend<Item>({ items, options, ...batch }: Batch<Item>): BatchSend {
-  
   async function sendItems(): Promise<void> {
-        for (const [index, item] of items.entries()) {
+    for (const [index, item] of items.entries()) {
       // The caption goes with the last item, so it ends up below the others and survives a failure.
       const isLast = index === items.length - 1;
       await batch.sendItem(item, isLast ? options : {});

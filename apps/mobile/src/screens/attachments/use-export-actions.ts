@@ -9,7 +9,7 @@ import type { AsyncAction } from '../../hooks/use-async-action';
 export function useShareAction(message: AttachmentMessage): AsyncAction<[]> {
   const { fileExporter } = useServices().platform;
   const { attachments, readTracker } = useChat();
-  
+
   async function shareCopy(path: string): Promise<void> {
     await readTracker.markOpened(message);
     await fileExporter.shareFile(path, message.attachment.mimeType);
@@ -29,7 +29,7 @@ export function useSaveAction(
   const { fileExporter } = useServices().platform;
   const { copies } = useChat().attachments.storage;
   const { requestPermission, permissionSheet } = usePermissionRequest();
-  
+
   async function saveToGallery(): Promise<void> {
     if (!(await requestPermission('photoLibraryAdd'))) return;
     const type = message.type === 'video' ? 'video' : 'image';
@@ -37,7 +37,6 @@ export function useSaveAction(
     showToast(t('media.saved'));
   }
 
-  const action = useAsyncAction('saveToGallery', saveToGallery, showErrorToast,
-  );
+  const action = useAsyncAction('saveToGallery', saveToGallery, showErrorToast);
   return { ...action, permissionSheet };
 }

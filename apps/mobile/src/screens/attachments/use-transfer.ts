@@ -6,7 +6,13 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { getTransferStatus, type TransferStatus } from '../../attachments/transfer-status';
 import type { AttachmentMessage } from '../../database/attachment-queries';
-import { useChat, useErrorFormatter, useFormatters, useRejectionToast, useServices } from '../../hooks';
+import {
+  useChat,
+  useErrorFormatter,
+  useFormatters,
+  useRejectionToast,
+  useServices,
+} from '../../hooks';
 
 export interface TransferAction {
   icon: LucideIcon;

@@ -11,7 +11,7 @@ import { useAppNavigation } from '../../navigation/routes';
 import { createThemedStyles, radii, spacing, useTheme } from '../../theme';
 
 const BADGE_SIZE = 16;
-const BADGE_ICON_SIZE = 10;
+const BADGE_ICON_SIZE = 11;
 /** The usual stroke is under a pixel wide at this size. */
 const BADGE_STROKE_WIDTH = 2.75;
 
@@ -46,7 +46,11 @@ export function CallButtons(): ReactElement[] {
     >
       {!canPlaceCalls && (
         <View aria-hidden style={styles.badge}>
-          <Lock size={BADGE_ICON_SIZE} color={colors.onAccent} strokeWidth={BADGE_STROKE_WIDTH} />
+          <Lock
+            size={BADGE_ICON_SIZE}
+            color={colors.textSecondary}
+            strokeWidth={BADGE_STROKE_WIDTH}
+          />
         </View>
       )}
     </IconButton>
@@ -63,6 +67,7 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.full,
-    backgroundColor: colors.accent,
+    // In the accent colour it would read as a missed call.
+    backgroundColor: colors.background,
   },
 }));

@@ -24,7 +24,7 @@ interface CallControlProps {
 }
 
 export function CallControl({ icon, label, variant, onPress }: CallControlProps): ReactElement {
-    const { haptics } = useServices().platform;
+  const { haptics } = useServices().platform;
   const { fill, content, radius } = VARIANTS[variant];
   const isSwitch = variant === 'on' || variant === 'off';
 
@@ -43,7 +43,12 @@ export function CallControl({ icon, label, variant, onPress }: CallControlProps)
       <Tile size={CONTROL_SIZE} color={fill} radius={radius}>
         <Icon icon={icon} color={content} />
       </Tile>
-      <Text variant="caption" isCentered numberOfLines={2} maxFontSizeMultiplier={MAX_BAR_TEXT_SCALE}>
+      <Text
+        variant="caption"
+        isCentered
+        numberOfLines={2}
+        maxFontSizeMultiplier={MAX_BAR_TEXT_SCALE}
+      >
         {label}
       </Text>
     </Touchable>
@@ -52,4 +57,4 @@ export function CallControl({ icon, label, variant, onPress }: CallControlProps)
 
 const styles = StyleSheet.create({
   control: { flex: 1, alignItems: 'center', gap: spacing.sm },
-  });
+});

@@ -130,7 +130,7 @@ function EndedControls({ call }: ControlsProps): ReactElement {
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
-    paddingHorizontal: spacing.lg,
+    paddingHorizontal: spacing.sm,
     paddingTop: spacing.lg,
     paddingBottom: spacing.xl,
   },

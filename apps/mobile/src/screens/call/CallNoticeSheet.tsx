@@ -18,6 +18,10 @@ export function CallNoticeSheet(): ReactElement | null {
     return <PermissionSheet {...sheetProps} permission={shownNotice} />;
   }
   return (
-    <NoticeSheet {...sheetProps} title={t(`calls.${shownNotice}.title`)} description={t(`calls.${shownNotice}.body`)} />
+    <NoticeSheet
+      {...sheetProps}
+      title={t(`calls.${shownNotice}.title`)}
+      description={t(`calls.${shownNotice}.body`)}
+    />
   );
 }

@@ -11,7 +11,12 @@ export function PartnerMutedBadge({ name }: { name: string }): ReactElement {
   return (
     <View style={styles.badge}>
       <Icon icon={MicOff} size={iconSizes.sm} />
-      <Text variant="caption" numberOfLines={1} maxFontSizeMultiplier={MAX_BAR_TEXT_SCALE} style={styles.text}>
+      <Text
+        variant="caption"
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_BAR_TEXT_SCALE}
+        style={styles.text}
+      >
         {t('calls.partnerMuted', { name })}
       </Text>
     </View>

@@ -9,10 +9,15 @@ export function UnsendRefusedSheet(): ReactElement {
   const { unsendRefused } = useChat().delivery.sender;
   const { name } = usePartner();
   const [isOpen, setIsOpen] = useState(false);
-  
+
   useEffect(() => unsendRefused.subscribe(() => setIsOpen(true)), [unsendRefused]);
 
   return (
-    <NoticeSheet isOpen={isOpen} title={t('chat.unsendRefusedTitle')} description={t('chat.unsendRefused', { name })} onClose={() => setIsOpen(false)} />
+    <NoticeSheet
+      isOpen={isOpen}
+      title={t('chat.unsendRefusedTitle')}
+      description={t('chat.unsendRefused', { name })}
+      onClose={() => setIsOpen(false)}
+    />
   );
 }

@@ -4,7 +4,8 @@ import { ExportBanner } from './ExportBanner';
 import { ImportBanner } from './ImportBanner';
 
 export function useHasHistoryBanner(): boolean {
-  return useConversation((record) => record.historyImport !== null || record.historyExport !== null,
+  return useConversation(
+    (record) => record.historyImport !== null || record.historyExport !== null,
   );
 }
 

@@ -6,10 +6,10 @@ import { RequestSheet } from './RequestSheet';
 
 export function RestoreHistoryRow(): ReactElement {
   const { t } = useTranslation();
-    const isRunning = useConversation((record) => record.historyImport?.status === 'running');
+  const isRunning = useConversation((record) => record.historyImport?.status === 'running');
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
-    return (
+  return (
     <>
       <Row
         title={t('history.restore')}

@@ -32,7 +32,7 @@ export function TransferProgress({
     return (
       <Banner
         icon={CircleAlert}
-        tone="warning"
+        isWarning
         text={isDamaged ? t('history.damaged') : formatError(error)}
         action={{ label: t('common.retry'), onPress: onRetry }}
         onClose={onCancel}

@@ -16,7 +16,6 @@ import { MediaPager } from './MediaPager';
 import { ViewerPage } from './ViewerPage';
 import { ViewerToolbars } from './ViewerToolbars';
 
-
 function useReadReceipt(shownMessage: AttachmentMessage | undefined): void {
   const { readTracker } = useChat();
   useEffect(() => {
@@ -29,7 +28,7 @@ export function MediaViewerScreen({ navigation, route }: ScreenProps<'MediaViewe
   const styles = useStyles();
   const { database } = useChat().conversation;
   // A download can finish behind the lock screen or a call, where the user does not see it.
-const isVisible = useIsScreenVisible();
+  const isVisible = useIsScreenVisible();
   const [page, setPage] = useState({ messageId: route.params.messageId, index: 0 });
   const [showsToolbars, setShowsToolbars] = useState(true);
 

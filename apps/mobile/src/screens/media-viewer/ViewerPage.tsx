@@ -1,10 +1,10 @@
-import { useErrorFormatter } from '../../hooks';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Spinner } from '../../components';
 import { hasLocalFile } from '../../database/attachment';
 import type { AttachmentMessage } from '../../database/attachment-queries';
+import { useErrorFormatter } from '../../hooks';
 import { AttachmentImage } from '../attachments/AttachmentImage';
 import { TransferOverlay } from '../attachments/TransferOverlay';
 import { useDecryptedUri } from '../attachments/use-decrypted-uri';

@@ -8,7 +8,7 @@ import { NotificationPrompt } from './NotificationPrompt';
 export function ChatNotifications(): ReactElement {
   const navigation = useAppNavigation();
   const { push } = useServices().platform;
-const isChatVisible = useIsScreenVisible();
+  const isChatVisible = useIsScreenVisible();
 
   useEffect(() => push.subscribeToTaps(() => navigation.popTo('Chat')), [push, navigation]);
 

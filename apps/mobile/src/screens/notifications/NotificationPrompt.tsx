@@ -16,7 +16,11 @@ function SampleNotification(): ReactElement {
   const styles = useStyles();
   return (
     <View aria-hidden style={styles.sample}>
-      <ThemeProvider name="brand"><Tile size={APP_ICON_SIZE} color="background"><Logo size={iconSizes.xl} /></Tile></ThemeProvider>
+      <ThemeProvider name="brand">
+        <Tile size={APP_ICON_SIZE} color="background">
+          <Logo size={iconSizes.xl} />
+        </Tile>
+      </ThemeProvider>
       <View style={styles.texts}>
         <Text variant="secondary" weight={600}>
           {APP_NAME}
@@ -72,5 +76,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.pressed,
   },
-    texts: { flex: 1 },
+  texts: { flex: 1 },
 }));

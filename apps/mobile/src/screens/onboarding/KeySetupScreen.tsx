@@ -11,7 +11,7 @@ const PROGRESS_BY_STATUS = { checking: 0.2, generating: 0.5, uploading: 0.8, rea
 export function KeySetupScreen(): ReactElement {
   const { t } = useTranslation();
   const formatError = useErrorFormatter();
-const { deviceKey } = useSession();
+  const { deviceKey } = useSession();
   const { status, error } = useStore(deviceKey.store);
   useAnnouncement(status === 'failed' ? formatError(error) : null);
 

@@ -1,9 +1,8 @@
 import Settings from 'lucide-react-native/icons/settings';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { Banner, Header, IconButton, ScrollScreen, Tabs } from '../../components';
+import { Header, IconButton, OfflineBar, ScrollScreen, Tabs } from '../../components';
 import { useSession } from '../../hooks';
 import type { ScreenProps } from '../../navigation/routes';
 import {
@@ -38,9 +37,7 @@ export function PairingScreen({ navigation }: ScreenProps<'Pairing'>): ReactElem
       hasInput
       header={
         <>
-          {isOffline && (
-            <Banner tone="status" icon={WifiOff} text={t('common.waitingForNetwork')} />
-          )}
+          {isOffline && <OfflineBar />}
           <Header leading="none">
             <IconButton
               icon={Settings}

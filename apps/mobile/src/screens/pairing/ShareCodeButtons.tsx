@@ -10,7 +10,7 @@ export function ShareCodeButtons({ code = '' }: { code: string | undefined }): R
   const { t } = useTranslation();
   const { externalApps } = useServices().platform;
   const isShortScreen = useIsShortScreen();
-const copyText = useCopyText();
+  const copyText = useCopyText();
   const sharing = useAsyncAction(
     'shareCode',
     () => externalApps.shareText(t('pairing.shareText', { code })),

@@ -3,7 +3,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { DeviceKey } from '../../api/types';
 import { Button, showErrorToast } from '../../components';
-import { announceText, useAsyncAction, useChat, useConversation, usePermissionRequest, useServices } from '../../hooks';
+import {
+  announceText,
+  useAsyncAction,
+  useChat,
+  useConversation,
+  usePermissionRequest,
+  useServices,
+} from '../../hooks';
 import { useAppNavigation } from '../../navigation/routes';
 
 export function SafetyCodeActions({ partnerKey }: { partnerKey: DeviceKey }): ReactElement {

@@ -4,7 +4,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Banner, Header, Icon, ScrollScreen, showErrorToast, Text } from '../../components';
-import { useAsyncAction, useChat, useConversation, useFormatters, useNow, usePartner } from '../../hooks';
+import {
+  useAsyncAction,
+  useChat,
+  useConversation,
+  useFormatters,
+  useNow,
+  usePartner,
+} from '../../hooks';
 import { getKeysRenewedAt } from '../../messaging/conversation-record';
 import { spacing } from '../../theme';
 import { HOUR_MS } from '../../utils/time';
@@ -52,7 +59,7 @@ export function SafetyCodeScreen(): ReactElement {
     >
       {hasKeyChanged && (
         <Banner
-          tone="warning"
+          isWarning
           icon={TriangleAlert}
           text={t('safety.changed', { name })}
           action={{ label: t('safety.accept'), onPress: acceptance.run }}

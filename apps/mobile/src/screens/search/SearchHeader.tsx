@@ -13,7 +13,7 @@ interface SearchHeaderProps {
 export function SearchHeader({ query, onChange }: SearchHeaderProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-    return (
+  return (
     <Header hasBorder>
       <View style={styles.field}>
         <TextInput
@@ -23,7 +23,7 @@ export function SearchHeader({ query, onChange }: SearchHeaderProps): ReactEleme
           enterKeyHint="search"
           aria-label={t('search.placeholder')}
           placeholder={t('search.placeholder')}
-                    value={query}
+          value={query}
           onChangeText={onChange}
           style={styles.input}
         />
@@ -37,18 +37,18 @@ export function SearchHeader({ query, onChange }: SearchHeaderProps): ReactEleme
           />
         )}
       </View>
-</Header>
-);
+    </Header>
+  );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-    field: {
+  field: {
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     marginEnd: spacing.md - spacing.xxs,
-marginVertical: spacing.xs,
-borderRadius: radii.control,
+    marginVertical: spacing.xs,
+    borderRadius: radii.control,
     backgroundColor: colors.surface,
   },
   input: {
@@ -56,5 +56,5 @@ borderRadius: radii.control,
     minWidth: 0,
     minHeight: sizes.touchTarget,
     paddingHorizontal: spacing.md,
-      },
+  },
 }));

@@ -29,7 +29,7 @@ export const SearchResultRow = memo(function SearchResultRow({
   const { serverClock } = useChat().conversation;
   const body = message.body ?? '';
   const segments = buildExcerpt(body, parseSearchTerms(query)).slice(0, MAX_SEGMENT_COUNT);
-  
+
   return (
     <Touchable
       testID="search-result"
@@ -46,10 +46,22 @@ export const SearchResultRow = memo(function SearchResultRow({
           </Text>
         </View>
         <UserText text={body} numberOfLines={2}>
-{segments.map(({ text, range }, index) =>
-range ? (<UserText key={index} testID="search-match" text={body} color="onAccent" style={styles.match}>{text}</UserText>) : (text),
-)}
-</UserText>
+          {segments.map(({ text, range }, index) =>
+            range ? (
+              <UserText
+                key={index}
+                testID="search-match"
+                text={body}
+                color="onAccent"
+                style={styles.match}
+              >
+                {text}
+              </UserText>
+            ) : (
+              text
+            ),
+          )}
+        </UserText>
       </View>
     </Touchable>
   );

@@ -5,5 +5,5 @@ import type { Preferences } from '../../preferences/preferences-service';
 export function usePreferenceUpdate(): (changes: Partial<Preferences>) => void {
   const { preferences } = useServices();
   const showRejection = useRejectionToast();
-return (changes) => showRejection('updatePreferences', preferences.updatePreferences(changes));
+  return (changes) => showRejection('updatePreferences', preferences.updatePreferences(changes));
 }

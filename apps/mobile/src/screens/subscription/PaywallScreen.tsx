@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { Header, ScrollScreen } from '../../components';
 import { useChat } from '../../hooks';
 import type { ScreenProps } from '../../navigation/routes';
-import { PaywallCheckout } from './PaywallCheckout';
 import { PaywallBenefits } from './PaywallBenefits';
+import { PaywallCheckout } from './PaywallCheckout';
 
 export function PaywallScreen({ route }: ScreenProps<'Paywall'>): ReactElement {
   const { calls } = useChat();

@@ -32,7 +32,7 @@ export function SubscriptionRow(): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { subscription } = useSession();
-    const hasPartner = useHasPartner();
+  const hasPartner = useHasPartner();
   const entitlement = useStore(subscription.store, (state) => state.entitlement);
   const statusText = useStatusText(entitlement);
   const [isSheetOpen, setIsSheetOpen] = useState(false);

@@ -7,7 +7,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { Icon, Text } from '../../components';
-import { createThemedStyles, iconSizes, MAX_BAR_TEXT_SCALE, radii, sizes, spacing } from '../../theme';
+import {
+  createThemedStyles,
+  iconSizes,
+  MAX_BAR_TEXT_SCALE,
+  radii,
+  sizes,
+  spacing,
+} from '../../theme';
 import { RecordingTime } from './RecordingTime';
 import { CANCEL_DISTANCE, type HoldGesture, LOCK_DISTANCE } from './use-hold-gesture';
 

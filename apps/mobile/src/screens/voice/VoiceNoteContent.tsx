@@ -6,7 +6,14 @@ import { View } from 'react-native';
 import { Icon, Text, Touchable } from '../../components';
 import { useChat, useFormatters } from '../../hooks';
 import { formatClockDuration } from '../../i18n/formatters';
-import { createThemedStyles, iconSizes, MAX_BAR_TEXT_SCALE, radii, sizes, spacing } from '../../theme';
+import {
+  createThemedStyles,
+  iconSizes,
+  MAX_BAR_TEXT_SCALE,
+  radii,
+  sizes,
+  spacing,
+} from '../../theme';
 import {
   ACCENT_COLORS,
   CONTENT_WIDTH,

@@ -28,20 +28,32 @@ export function BubbleText({
   const segments = useMemo(() => splitText(body, findLinks(body)), [body]);
   const isFooterInline = numberOfLines === undefined && canShareLastLine(body, layoutDirection);
   const { fromMe } = message;
-const color = fromMe ? 'onAccent' : 'textPrimary';
+  const color = fromMe ? 'onAccent' : 'textPrimary';
 
   return (
     <View style={styles.container}>
-<UserText text={body} color={color} numberOfLines={numberOfLines}>
-{segments.map(({ text, range: link }, index) =>
-link ? (
-<UserText key={index} text={body} role="link" color={fromMe ? 'onAccent' : 'textAccent'} onPress={() => openUrl(link.href)} onLongPress={onLongPress} style={styles.link}>{text}</UserText>
-) : (
-<UserText key={index} text={body} color={color}>{text}</UserText>
-),
-)}
-{isFooterInline && <FooterSpacer message={message} />}
-</UserText>
+      <UserText text={body} color={color} numberOfLines={numberOfLines}>
+        {segments.map(({ text, range: link }, index) =>
+          link ? (
+            <UserText
+              key={index}
+              text={body}
+              role="link"
+              color={fromMe ? 'onAccent' : 'textAccent'}
+              onPress={() => openUrl(link.href)}
+              onLongPress={onLongPress}
+              style={styles.link}
+            >
+              {text}
+            </UserText>
+          ) : (
+            <UserText key={index} text={body} color={color}>
+              {text}
+            </UserText>
+          ),
+        )}
+        {isFooterInline && <FooterSpacer message={message} />}
+      </UserText>
       <View style={isFooterInline ? styles.inlineFooter : styles.separateFooter}>
         <BubbleFooter message={message} backdrop={fromMe ? 'accent' : 'surface'} />
       </View>

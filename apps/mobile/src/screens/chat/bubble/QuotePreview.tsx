@@ -35,7 +35,7 @@ export function QuotePreview({
   const { t } = useTranslation();
   const partnerLabel = usePartner().name;
   const text = getPreviewText(t, quote).replace(/\s+/g, ' ');
-    return (
+  return (
     <>
       {quote && (
         <Text variant="caption" weight={600} color={titleColor} numberOfLines={1}>
@@ -46,7 +46,13 @@ export function QuotePreview({
         {quote && isAttachmentType(quote.type) && (
           <Icon icon={ATTACHMENT_ICONS[quote.type]} size={iconSizes.sm} color={textColor} />
         )}
-        <UserText text={text} variant="caption" color={textColor} numberOfLines={numberOfLines} style={styles.text} />
+        <UserText
+          text={text}
+          variant="caption"
+          color={textColor}
+          numberOfLines={numberOfLines}
+          style={styles.text}
+        />
       </View>
     </>
   );

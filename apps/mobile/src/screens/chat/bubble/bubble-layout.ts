@@ -1,9 +1,8 @@
-import { getTextDirection } from '../../../i18n/text-direction';
-import type { LayoutDirection } from '../../../platform/layout';
 import type { Message } from '../../../database/message';
+import { getTextDirection } from '../../../i18n/text-direction';
 import { hasContent } from '../../../messaging/message-rules';
+import type { LayoutDirection } from '../../../platform/layout';
 import { isLargeEmojiText } from '../emoji-text';
-
 
 export type BubbleKind = 'placeholder' | 'largeEmoji' | 'filled';
 
@@ -12,7 +11,6 @@ export function getBubbleKind(message: Message): BubbleKind {
   const isPlainText = message.type === 'text' && message.replyToId === null;
   return isPlainText && isLargeEmojiText(message.body ?? '') ? 'largeEmoji' : 'filled';
 }
-
 
 /** The footer can share the last line only when that line ends on the footer's side. */
 export function canShareLastLine(text: string, layoutDirection: LayoutDirection): boolean {

@@ -1,4 +1,3 @@
-import { ComposerError } from './ComposerError';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Check from 'lucide-react-native/icons/check';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -11,6 +10,7 @@ import { usePartner } from '../../../hooks';
 import { createThemedStyles, sizes, spacing, typeScale } from '../../../theme';
 import { AttachmentButtons } from '../../attachments/AttachmentButtons';
 import { VoiceRecorder } from '../../voice/VoiceRecorder';
+import { ComposerError } from './ComposerError';
 import { ComposerTarget } from './ComposerTarget';
 import { useComposer, type ComposerOptions } from './use-composer';
 
@@ -27,10 +27,10 @@ export function Composer({ onCloseReply, ...options }: ComposerProps): ReactElem
   const { replyTarget, editTarget, onCloseEdit, onSent } = options;
   const { t } = useTranslation();
   const styles = useStyles();
-    const { width, height, fontScale } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   const { text, excessCount, errorText, changeText, submitText } = useComposer(options);
   const inputRef = useRef<TextInputInstance>(null);
-    const label = t('chat.placeholder', { name: usePartner().name });
+  const label = t('chat.placeholder', { name: usePartner().name });
   // A multiline input wraps its placeholder instead of truncating it.
   const isLabelShort = label.length * AVERAGE_CHARACTER_WIDTH * fontScale <= width - BUTTONS_WIDTH;
   const isBlank = text.trim() === '';
@@ -63,7 +63,7 @@ export function Composer({ onCloseReply, ...options }: ComposerProps): ReactElem
           multiline
           aria-label={label}
           placeholder={isLabelShort ? label : t('chat.shortPlaceholder')}
-                    value={text}
+          value={text}
           onChangeText={changeText}
           style={[styles.input, { maxHeight: height * MAX_INPUT_HEIGHT_RATIO }]}
         />
@@ -85,12 +85,12 @@ export function Composer({ onCloseReply, ...options }: ComposerProps): ReactElem
 
 const useStyles = createThemedStyles((colors) => ({
   composer: { borderTopWidth: sizes.border, borderTopColor: colors.border },
-    row: { flexDirection: 'row', alignItems: 'flex-end', padding: spacing.sm },
+  row: { flexDirection: 'row', alignItems: 'flex-end', padding: spacing.sm },
   rowWithButtons: { paddingStart: spacing.xs },
   input: {
     flex: 1,
     minHeight: sizes.touchTarget,
     paddingHorizontal: spacing.sm,
     paddingVertical: (sizes.touchTarget - typeScale.body.lineHeight) / 2,
-      },
+  },
 }));

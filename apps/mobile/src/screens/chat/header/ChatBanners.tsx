@@ -1,12 +1,18 @@
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import type { DeviceKey } from '../../../api/types';
-import { Banner, showErrorToast } from '../../../components';
-import { useAsyncAction, useChat, useConversation, useHasEnded, usePartner, useSession } from '../../../hooks';
+import { Banner, OfflineBar, showErrorToast } from '../../../components';
+import {
+  useAsyncAction,
+  useChat,
+  useConversation,
+  useHasEnded,
+  usePartner,
+  useSession,
+} from '../../../hooks';
 import { useAppNavigation } from '../../../navigation/routes';
 import { HistoryBanners, useHasHistoryBanner } from '../../history/HistoryBanners';
 
@@ -29,11 +35,11 @@ export function ChatBanners(): ReactElement | null {
   if (hasEnded) return null;
   return (
     <>
-      {isOffline && <Banner icon={WifiOff} tone="status" text={t('common.waitingForNetwork')} />}
+      {isOffline && <OfflineBar />}
       {pendingKey && (
         <Banner
           icon={ShieldAlert}
-          tone="warning"
+          isWarning
           text={t('chat.keyChange.prompt', { name })}
           action={{
             label: t('chat.keyChange.accept'),

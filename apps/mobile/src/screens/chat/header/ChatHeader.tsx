@@ -50,7 +50,7 @@ export function ChatHeader(): ReactElement {
               />
             </View>
           </View>
-          {!hasEnded && <PartnerStatus isVerified={isVerified} />}
+          {!hasEnded && <PartnerStatus />}
         </View>
       </Touchable>
       {!hasEnded && <CallButtons />}

@@ -121,5 +121,11 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radii.control,
   },
   tabs: { flexGrow: 1, alignItems: 'flex-end', justifyContent: 'space-between' },
-  selectedTab: { backgroundColor: colors.pressed },
+  // The border insets the highlight, which would otherwise touch the edge of the screen.
+  selectedTab: {
+    borderRadius: radii.control + spacing.xs,
+    borderWidth: spacing.xs,
+    borderColor: colors.sheet,
+    backgroundColor: colors.pressed,
+  },
 }));

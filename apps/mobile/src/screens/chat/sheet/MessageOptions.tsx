@@ -1,4 +1,3 @@
-import { useCopyText } from '../../../hooks';
 import Copy from 'lucide-react-native/icons/copy';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Reply from 'lucide-react-native/icons/reply';
@@ -8,6 +7,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Row, Text } from '../../../components';
 import type { Message } from '../../../database/message';
+import { useCopyText } from '../../../hooks';
 import { formatCountdown } from '../../../i18n/formatters';
 import { canEditMessage, getUnsendTimeLeftMs } from '../../../messaging/message-rules';
 import { SECOND_MS } from '../../../utils/time';
@@ -34,7 +34,7 @@ export function MessageOptions({
 }: MessageOptionsProps): ReactElement {
   const { t } = useTranslation();
   const { unsendMessage } = useMessageCommands();
-const copyText = useCopyText();
+  const copyText = useCopyText();
   const serverTime = useServerTime(SECOND_MS);
   const unsendTimeLeftMs = getUnsendTimeLeftMs(message, serverTime);
   const { body } = message;
