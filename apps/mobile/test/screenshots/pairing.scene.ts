@@ -61,3 +61,16 @@ test('partner joins', async ({ createPhone }) => {
   await sam.page.waitForTimeout(1000);
   await sam.capture('paired');
 });
+
+test('partner already paired', async ({ createPhone }) => {
+  const phones = await Promise.all(['Sam', 'Robin', 'Kim'].map((name) => createPhone(name)));
+  const [sam, robin, kim] = phones;
+  await Promise.all(phones.map((phone) => phone.signIn()));
+  const code = await readPairingCode(robin);
+  await kim.pairWith(robin);
+
+  await sam.getByRole('tab', 'pairing.enterTab').click();
+  await sam.getField('pairing.codeLabel').fill(code);
+  await expect(sam.getText('errors.partnerAlreadyPaired')).toBeVisible();
+  await sam.capture('enter-code-already-paired');
+});

@@ -1,5 +1,9 @@
 import { expect, test } from '../support/browser';
-import { MISMATCHED_QR_TEXT, showQrCodeToCamera } from '../support/browser/safety-code';
+import {
+  MISMATCHED_QR_TEXT,
+  showImageToCamera,
+  showQrCodeToCamera,
+} from '../support/browser/safety-code';
 import { openSettings } from '../support/browser/settings';
 
 test('code', async ({ couple: { alice, bob }, createPhone }) => {
@@ -32,4 +36,12 @@ test('scanner', async ({ couple: { alice } }) => {
   await showQrCodeToCamera(alice, MISMATCHED_QR_TEXT);
   await expect(alice.getText('safety.scanner.mismatchTitle')).toBeVisible();
   await alice.capture('scanner-mismatch');
+});
+
+test('scanner without a camera', async ({ couple: { alice } }) => {
+  await openSettings(alice, 'safety.title');
+  await showImageToCamera(alice, 'image/png', new Uint8Array());
+  await alice.getButton('safety.scan').click();
+  await expect(alice.getText('safety.scanner.cameraFailedBody')).toBeVisible();
+  await alice.capture('scanner-camera-failed');
 });

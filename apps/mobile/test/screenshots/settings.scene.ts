@@ -1,4 +1,5 @@
 import { expect, test } from '../support/browser';
+import { renderPhoto } from '../support/browser/media';
 import {
   getRow,
   openProfile,
@@ -37,6 +38,8 @@ test('unpaired pages', async ({ createPhone }) => {
   await phone.getButton('common.back').click();
   await getRow(phone, 'settings.language.title').click();
   await phone.capture('language');
+  await phone.page.getByRole('radio').last().scrollIntoViewIfNeeded();
+  await phone.capture('language-end');
 });
 
 test('profile', async ({ createPhone }) => {
@@ -44,6 +47,12 @@ test('profile', async ({ createPhone }) => {
   await phone.signIn();
   await openProfile(phone);
   await phone.capture('profile');
+
+  const fileChooser = phone.page.waitForEvent('filechooser');
+  await phone.getButton('settings.profile.choosePhoto').click();
+  await (await fileChooser).setFiles(await renderPhoto(phone, 'balloons'));
+  await expect(phone.getButton('settings.profile.removePhoto')).toBeVisible();
+  await phone.capture('profile-photo');
 
   await phone.getField('onboarding.name.label').fill('Sammy');
   await phone.getButton('common.back').click();
