@@ -3,6 +3,7 @@ import { assertRange, type ByteRange, type Edit } from '../byte-source';
 import { blankRange, type Box, getBox, listBoxes } from './boxes';
 import type { ByteReader } from './byte-reader';
 import { encodeExif, EXIF_SIGNATURE, readOrientation } from './exif';
+import { listBoxEdits } from './mp4';
 
 const VERSION_AND_FLAGS_LENGTH = 4;
 const EMPTY_XMP = '<x:xmpmeta xmlns:x="adobe:ns:meta/"/>';
@@ -68,14 +69,17 @@ function blankXmpItem(range: ByteRange): Edit {
   return blankRange(range, encodeUtf8(EMPTY_XMP.padEnd(range.end - range.start)));
 }
 
-/** Blanks the Exif and XMP items of a HEIC or AVIF file. Returns null when one is fragmented. */
+/** Blanks the metadata of a HEIC or AVIF file. Returns null for a fragmented Exif or XMP item. */
 export async function listHeifEdits(reader: ByteReader): Promise<Edit[] | null> {
-  const meta = getBox(await listBoxes(reader), 'meta');
+  const fileBoxes = await listBoxes(reader);
+  const meta = getBox(fileBoxes, 'meta');
   const contentStart = meta.contentStart + VERSION_AND_FLAGS_LENGTH;
   const boxes = await listBoxes(reader, { contentStart, end: meta.end });
   const ranges = await readItemRanges(reader, getBox(boxes, 'iloc'));
 
-  const edits: Edit[] = [];
+  // A motion photo has a further box for its video, which has a location of its own.
+  const otherBoxes = fileBoxes.filter((box) => box !== meta);
+  const edits = await listBoxEdits(reader, otherBoxes);
   for (const [id, type] of await readItemTypes(reader, getBox(boxes, 'iinf'))) {
     if (type !== 'Exif' && type !== 'mime') continue;
     const range = ranges.get(id);

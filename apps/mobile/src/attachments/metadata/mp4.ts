@@ -9,7 +9,7 @@ const PLAYBACK_BOX_TYPES = [
   ...['mvhd', 'iods', 'mvex', 'trak'],
   ...['tkhd', 'tapt', 'tref', 'edts', 'mdia'],
 ];
-const PLAYBACK_HANDLER_TYPES = ['vide', 'auxv', 'soun', 'tmcd'];
+const PLAYBACK_HANDLER_TYPES = ['vide', 'pict', 'auxv', 'soun', 'tmcd'];
 
 function blankBox(box: Box): Edit {
   return blankRange(box, [...encodeUint32(box.end - box.start), ...encodeUtf8('free')]);
@@ -60,7 +60,8 @@ async function isPlaybackTrack(reader: ByteReader, track: Box): Promise<boolean>
   return PLAYBACK_HANDLER_TYPES.includes(await reader.readText(handler.contentStart + 8, 4));
 }
 
-async function listBoxEdits(reader: ByteReader, boxes: readonly Box[]): Promise<Edit[]> {
+/** Blanks each of `boxes`, or the parts of it, that playback does not need. */
+export async function listBoxEdits(reader: ByteReader, boxes: readonly Box[]): Promise<Edit[]> {
   const edits: Edit[][] = [];
   for (const box of boxes) {
     if (!PLAYBACK_BOX_TYPES.includes(box.type)) {

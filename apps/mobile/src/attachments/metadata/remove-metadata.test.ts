@@ -1,3 +1,4 @@
+import { encodeUint32 } from '@twonook/crypto';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import {
@@ -79,6 +80,20 @@ describe('a photo', () => {
     const cleaned = await cleanFile(motionPhoto, 'image');
     expect(cleaned.includes('ftyp')).toBe(false);
     expect(hashDecodedContent(cleaned)).toBe(hashDecodedContent(photo));
+  });
+
+  test('loses the video that a HEIF motion photo holds in a box', async () => {
+    const photo = createPicture('avif');
+    const video = addLocation(createVideo());
+    const boxHeader = [encodeUint32(8 + video.length), Buffer.from('mpvd')];
+    const cleaned = await cleanFile(Buffer.concat([photo, ...boxHeader, video]), 'image');
+    expect(cleaned.includes('48.8584')).toBe(false);
+    expect(hashDecodedContent(cleaned)).toBe(hashDecodedContent(photo));
+  });
+
+  test('keeps the frames of an animated AVIF', async () => {
+    const animation = runFfmpeg('-f lavfi -i testsrc=size=64x64 -frames:v 3 -cpu-used 8', 'avif');
+    expect(await cleanFile(animation, 'image')).toEqual(animation);
   });
 
   test('keeps the bytes of a GIF without metadata, and so its animation', async () => {
