@@ -1,5 +1,5 @@
 import { createStore } from 'zustand/vanilla';
-import { hasErrorCode } from '../api/api-error';
+import { ApiError, hasErrorCode } from '../api/api-error';
 import type { SocketClient } from '../api/socket-client';
 import type { TransferState } from '../database/attachment';
 import { listPendingTransfers, type PendingTransfer } from '../database/attachment-queries';
@@ -56,6 +56,11 @@ function getQueueName({ type, transferState }: PendingTransfer): string {
   return `${transferState}/${isSmallType(type) ? 'small' : 'large'}`;
 }
 
+function getRetryDelayMs(error: unknown): number {
+  const retryAfterSec = error instanceof ApiError ? error.retryAfterSec : undefined;
+  return retryAfterSec ? retryAfterSec * SECOND_MS : RETRY_DELAY_MS;
+}
+
 /** Runs the uploads and downloads that the database lists as pending, also after a restart. */
 export class TransferService {
   /** By message id. */
@@ -64,6 +69,7 @@ export class TransferService {
   private readonly running = new Map<string, { messageId: string; controller: AbortController }>();
   private readonly task: RetryingTask;
   private readonly subscriptions: Unsubscribe[];
+  private releaseConnection: Unsubscribe | null = null;
   private isStopped = false;
 
   constructor(private readonly context: TransferContext) {
@@ -98,6 +104,7 @@ export class TransferService {
     this.subscriptions.forEach((unsubscribe) => unsubscribe());
     this.task.stop();
     for (const { controller } of this.running.values()) controller.abort();
+    this.setConnectionHeld(false);
   }
 
   private canRun({ messageId, type, transferState }: PendingTransfer): boolean {
@@ -114,11 +121,22 @@ export class TransferService {
     for (const { messageId, controller } of this.running.values()) {
       if (!transfers.some((transfer) => transfer.messageId === messageId)) controller.abort();
     }
-    if (!socket.isConnected) return;
     for (const transfer of transfers) {
-      if (!this.running.has(getQueueName(transfer))) {
+      if (socket.isConnected && !this.running.has(getQueueName(transfer))) {
         logRejection('runTransfer', this.runTransfer(transfer));
       }
+    }
+    // A file that is sent just before the user leaves the app must still go out.
+    const hasUpload = transfers.some(({ transferState }) => transferState === 'uploading');
+    this.setConnectionHeld(hasUpload || this.running.size > 0);
+  }
+
+  private setConnectionHeld(isHeld: boolean): void {
+    if (isHeld && !this.isStopped) {
+      this.releaseConnection ??= this.context.socket.holdConnection();
+    } else {
+      this.releaseConnection?.();
+      this.releaseConnection = null;
     }
   }
 
@@ -126,8 +144,6 @@ export class TransferService {
     const { messageId } = transfer;
     const controller = new AbortController();
     this.running.set(getQueueName(transfer), { messageId, controller });
-    // A file that is sent just before the user leaves the app must still go out.
-    const releaseConnection = this.context.socket.holdConnection();
     this.updateActivity(messageId, { percent: 0, error: undefined });
     try {
       await this.transferBlob(transfer, controller.signal);
@@ -138,7 +154,6 @@ export class TransferService {
     } finally {
       this.running.delete(getQueueName(transfer));
       await this.task.runNow();
-      releaseConnection();
     }
   }
 
@@ -169,9 +184,10 @@ export class TransferService {
     // The delay also paces a transfer whose failed state cannot be saved, and lets the socket
     // notice a lost network.
     const { clock } = this.context.platform;
-    await new Promise<void>((resolve) => clock.setTimer(resolve, RETRY_DELAY_MS));
-    const isTransient = hasErrorCode(error, 'network_error', 'internal_error', 'rate_limited');
-    if (signal.aborted || (isTransient && this.consumeAttempt(messageId))) return;
+    await new Promise<void>((resolve) => clock.setTimer(resolve, getRetryDelayMs(error)));
+    if (signal.aborted || hasErrorCode(error, 'rate_limited')) return;
+    const isTransient = hasErrorCode(error, 'network_error', 'internal_error');
+    if (isTransient && this.consumeAttempt(messageId)) return;
 
     this.setActivity(messageId, { error });
     if (transferState === 'uploading') return this.context.messages.failUpload(messageId);

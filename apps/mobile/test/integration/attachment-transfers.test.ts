@@ -76,6 +76,36 @@ test('an upload continues after a restart', async ({ couple: { alice, bob } }) =
   expect(String(await readAttachment(bob, id))).toBe('content');
 });
 
+test('an upload in the background continues when the network returns', async ({
+  couple: { alice, bob },
+}) => {
+  const stalled = stallNextTransfer(alice, 'uploadFile');
+  const id = await sendFile(alice, 'content');
+  await stalled;
+  await alice.chat.delivery.syncNow();
+  alice.setAppStatus('background');
+  alice.setOffline(true);
+  await expect.poll(() => getActivity(alice, id)?.percent).toBeUndefined();
+
+  alice.setOffline(false);
+  expect(String(await readAttachment(bob, id))).toBe('content');
+});
+
+test('the socket closes in the background after the last upload', async ({ couple: { alice } }) => {
+  alice.setAppStatus('background');
+  await waitForAttachment(alice, await sendFile(alice, 'content'));
+  await expect.poll(() => alice.session.socket.isConnected).toBe(false);
+});
+
+test('a rate limit delays a download and does not fail it', async ({ couple: { alice, bob } }) => {
+  const body = JSON.stringify({ code: 'rate_limited', detail: '', retryAfterSec: 1 });
+  vi.spyOn(bob.device.media.fileTransfers, 'downloadFile')
+    .mockResolvedValueOnce({ status: 429, body })
+    .mockResolvedValueOnce({ status: 429, body })
+    .mockResolvedValueOnce({ status: 429, body });
+  expect(String(await readAttachment(bob, await sendFile(alice, 'content')))).toBe('content');
+});
+
 test('an upload whose response was lost is stored once', async ({
   couple: { alice, bob },
   server,
