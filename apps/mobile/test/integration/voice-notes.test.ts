@@ -3,6 +3,7 @@ import { ORPHAN_SEARCH_DELAY_MS } from '../../src/attachments/attachment-storage
 import { MAX_VOICE_DURATION_MS } from '../../src/attachments/limits';
 import { SECOND_MS } from '../../src/utils/time';
 import { test, waitForState } from '../support';
+import { ringBob } from '../support/calls';
 import { RECORDED_AUDIO } from '../support/fakes/fake-media';
 import { listFiles, readAttachment, waitForAttachment } from '../support/media/attachment-actions';
 import type { TestClient } from '../support/test-client';
@@ -52,6 +53,19 @@ test('a recording survives the background and a restart', async ({ couple: { ali
   await bob.waitForMessage({ id: await alice.chat.messages.sendText('Back again') });
   await alice.chat.attachments.voiceRecorder.sendRecording();
   expect(await readVoiceNote(bob)).toBe(RECORDED_AUDIO);
+});
+
+test('a recording does not start in the background', async ({ couple: { alice } }) => {
+  alice.setAppStatus('background');
+  await alice.chat.attachments.voiceRecorder.startRecording();
+  expect(alice.device.media.audioRecorder.emitLevel).toBeNull();
+});
+
+test('a recording does not start once a call rings', async ({ couple }) => {
+  await couple.alice.session.subscription.purchase();
+  await ringBob(couple);
+  await couple.bob.chat.attachments.voiceRecorder.startRecording();
+  expect(couple.bob.device.media.audioRecorder.emitLevel).toBeNull();
 });
 
 test('a full disk does not lose a recording', async ({ couple: { alice, bob } }) => {

@@ -13,6 +13,7 @@ import type { Platform } from '../../platform';
 import type { AudioRecording } from '../../platform/media';
 import { logRejection } from '../../utils/errors';
 import { Mutex } from '../../utils/mutex';
+import type { ReadonlyStore } from '../../utils/store';
 import type { AttachmentStorage } from '../attachment-storage';
 import { encryptBlob } from '../blob-encryption';
 import { openFileSource } from '../byte-source';
@@ -26,6 +27,7 @@ export interface VoiceRecorderContext {
   conversation: Conversation;
   messages: MessageService;
   voicePlayer: VoicePlayer;
+  callStore: ReadonlyStore<{ call: object | null }>;
 }
 
 export interface VoiceRecorderState {
@@ -59,10 +61,12 @@ export class VoiceRecorder {
   }
 
   startRecording(): Promise<void> {
-    const { platform, voicePlayer } = this.context;
+    const { platform, voicePlayer, callStore } = this.context;
     return this.mutex.runExclusive(async () => {
       if (this.store.getState().status !== 'idle') return;
       await voicePlayer.pausePlayback();
+      // An interruption during the permission prompt found no recording to stop.
+      if (callStore.getState().call || platform.appState.getState().status === 'background') return;
       this.levels = [];
       this.recording = await platform.audioRecorder.startRecording((decibels) =>
         this.addLevel(convertDecibelsToLevel(decibels)),
