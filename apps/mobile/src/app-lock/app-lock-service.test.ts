@@ -25,7 +25,7 @@ async function startAppLock({
     deviceAuthentication,
     isLocked: () => appLock.store.getState().isLocked,
     simulateBackgroundPeriod({ wallMs, monotonicMs = wallMs }) {
-      appState.setState({ status: 'background' });
+      if (appState.getState().status !== 'background') appState.setState({ status: 'background' });
       time.wall += wallMs;
       time.monotonic += monotonicMs;
       appState.setState({ status: 'active' });
@@ -96,6 +96,18 @@ describe('AppLockService', () => {
   ])('on a return %s (%o), isLocked is %s', async (_name, elapsed, expected) => {
     const { simulateBackgroundPeriod, isLocked } = await startUnlocked({ delayMs: MINUTE_MS });
     simulateBackgroundPeriod(elapsed);
+    expect(isLocked()).toBe(expected);
+  });
+
+  it.each([
+    [100, false],
+    [MINUTE_MS, true],
+  ])('%i ms after an unlock in the background, isLocked is %s', async (wallMs, expected) => {
+    const { appLock, appState, simulateBackgroundPeriod, isLocked } = await startAppLock();
+    const unlocking = appLock.unlockApp('prompt');
+    appState.setState({ status: 'background' });
+    await unlocking;
+    simulateBackgroundPeriod({ wallMs });
     expect(isLocked()).toBe(expected);
   });
 

@@ -4,9 +4,11 @@ import type { Platform } from '../platform';
 import type { AuthenticationResult } from '../platform/app-lock';
 import { logError } from '../utils/errors';
 import type { Unsubscribe } from '../utils/store';
-import { HOUR_MS, MINUTE_MS } from '../utils/time';
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../utils/time';
 
 const STORAGE_KEY = 'app-lock';
+/** How long the app can take to become active after Android's passcode prompt has succeeded. */
+const PROMPT_RETURN_TIMEOUT_MS = 3 * SECOND_MS;
 
 export const LOCK_DELAYS_MS = [0, MINUTE_MS, 15 * MINUTE_MS, HOUR_MS] as const;
 
@@ -38,8 +40,8 @@ export class AppLockService {
   }));
   private readonly subscriptions: Unsubscribe[];
   private isAppLocked = true;
-  /** When the app last left the foreground unlocked. */
-  private backgroundedAt: { wallTime: number; monotonicTime: number } | null = null;
+  /** Starts when the app leaves the foreground unlocked. A return within it needs no prompt. */
+  private gracePeriod: { wallTime: number; monotonicTime: number; lengthMs: number } | null = null;
   private isAuthenticating = false;
 
   constructor(private readonly platform: AppLockPlatform) {
@@ -62,6 +64,8 @@ export class AppLockService {
     const result = await this.authenticateUser(promptText);
     // Only someone who knows the phone's passcode can remove it, and no prompt is possible after.
     if (result === 'success' || result === 'unavailable') this.setAppLocked(false);
+    // The user can leave the app before the prompt reports its success.
+    if (result === 'success') this.lockInBackground(PROMPT_RETURN_TIMEOUT_MS);
     if (result === 'unavailable') await this.saveSettings({ isEnabled: false });
     return result;
   }
@@ -96,28 +100,26 @@ export class AppLockService {
     this.store.setState({ isLocked: isAppLocked || deviceLock.getState().isLocked });
   }
 
-  private lockInBackground(): void {
+  private lockInBackground(minDelayMs = 0): void {
     const { appState, clock } = this.platform;
-    const { isEnabled } = this.store.getState();
+    const { isEnabled, delayMs } = this.store.getState();
     if (!isEnabled || this.isAppLocked || appState.getState().status !== 'background') return;
-    this.backgroundedAt = {
+    this.gracePeriod = {
       wallTime: clock.getWallTime(),
       monotonicTime: clock.getMonotonicTime(),
+      lengthMs: Math.max(delayMs, minDelayMs),
     };
     this.setAppLocked(true);
   }
 
   private unlockWithinDelay(): void {
-    if (!this.backgroundedAt) return;
+    if (!this.gracePeriod) return;
+    const { wallTime, monotonicTime, lengthMs } = this.gracePeriod;
     const { clock } = this.platform;
     // Both clocks must agree: the wall clock can be set back, and the monotonic clock can pause.
-    const elapsedTimes = [
-      clock.getWallTime() - this.backgroundedAt.wallTime,
-      clock.getMonotonicTime() - this.backgroundedAt.monotonicTime,
-    ];
-    this.backgroundedAt = null;
-    const { delayMs } = this.store.getState();
-    if (elapsedTimes.every((elapsedMs) => elapsedMs >= 0 && elapsedMs < delayMs)) {
+    const elapsedTimes = [clock.getWallTime() - wallTime, clock.getMonotonicTime() - monotonicTime];
+    this.gracePeriod = null;
+    if (elapsedTimes.every((elapsedMs) => elapsedMs >= 0 && elapsedMs < lengthMs)) {
       this.setAppLocked(false);
     }
   }
