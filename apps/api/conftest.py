@@ -4,7 +4,7 @@ from hypothesis import HealthCheck
 from hypothesis import settings as hypothesis_settings
 
 from config.settings.builders import build_storages
-from core.redis import delete_prefixed_keys
+from dev.servers import delete_prefixed_keys
 from testing.events import EventRecorder
 from testing.factories import create_pair, create_user
 from testing.server import ServerThread

@@ -9,7 +9,6 @@ from rest_framework.request import Request
 
 from accounts.models import Account, Session
 from core.errors import ApiError, ErrorCode
-from core.rate_limits import enforce_rate_limit
 
 
 class SessionState(Protocol):
@@ -38,13 +37,10 @@ def authenticate_token(token: str) -> Session:
 
 
 def authenticate_request(authorization_header: str) -> Session:
-    """Return the request's session and count the request against the account's rate limit."""
     scheme, _, token = authorization_header.partition(" ")
     if scheme.lower() != "bearer":
         raise ApiError(ErrorCode.NOT_AUTHENTICATED, "Authorization must hold a bearer token.")
-    session = authenticate_token(token.strip())
-    enforce_rate_limit("http_request_per_account", session.account_id)
-    return session
+    return authenticate_token(token.strip())
 
 
 class BearerAuthentication(BaseAuthentication):

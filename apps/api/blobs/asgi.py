@@ -7,6 +7,7 @@ from uuid import UUID
 from django.urls.converters import UUIDConverter
 
 from accounts.authentication import authenticate_request
+from blobs.throttling import BlobThrottle
 from blobs.uploads import MAX_BLOB_BYTES, authorize_upload
 from core.asgi import (
     MAX_JSON_BODY_BYTES,
@@ -21,6 +22,7 @@ from core.asgi import (
 from core.database import run_in_thread
 from core.error_handlers import convert_exception
 from core.errors import ApiError, ErrorCode
+from core.rate_limits import enforce_rate_limit
 
 BLOB_PATH_PATTERN = re.compile(f"/blobs/({UUIDConverter.regex})")
 # Bounds the temporary disk space that one account's unfinished uploads take.
@@ -38,6 +40,7 @@ def get_body_limit(scope: Scope) -> int:
 
 def check_upload_headers(scope: Scope, key: UUID) -> UUID:
     account_id = authenticate_request(get_header(scope, b"authorization")).account_id
+    enforce_rate_limit(BlobThrottle.rate_limit_name, account_id)
     authorize_upload(key, account_id, get_content_length(scope))
     return account_id
 

@@ -14,6 +14,7 @@ from rest_framework.views import APIView
 
 from accounts.authentication import get_account
 from blobs.services import build_missing_error, delete_own_blob, get_readable_blob
+from blobs.throttling import BlobThrottle
 from blobs.uploads import BodyStream, store_blob
 from core.database import release_connection
 
@@ -36,6 +37,8 @@ class AsyncFileReader:
 
 
 class BlobView(APIView):
+    throttle_classes = [BlobThrottle]
+
     @extend_schema(
         operation_id="uploadBlob",
         request={CONTENT_TYPE: OpenApiTypes.BINARY},

@@ -6,7 +6,8 @@ from uuid import UUID
 
 from django.conf import settings
 from django.utils import timezone
-from django.utils.crypto import salted_hmac
+
+from core.hashing import compute_keyed_hash
 
 CREDENTIAL_LIFETIME = timedelta(hours=24)
 
@@ -23,7 +24,7 @@ def build_ice_servers(account_id: UUID) -> list[IceServer]:
     if not settings.TURN_URLS:
         return []
     # coturn counts `user-quota` by this id, so it is stable, but it does not name the account.
-    opaque_id = salted_hmac("calls.turn_user", str(account_id), algorithm="sha256").hexdigest()
+    opaque_id = compute_keyed_hash("turn-user", str(account_id))
     expires_at = int((timezone.now() + CREDENTIAL_LIFETIME).timestamp())
     username = f"{expires_at}:{opaque_id}"
     digest = hmac.digest(settings.TURN_SECRET.encode(), username.encode(), "sha1")

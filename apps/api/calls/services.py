@@ -15,12 +15,10 @@ from pairs.selectors import get_membership, require_active_pair
 from push.services import send_ring
 from subscriptions.services import require_entitlement
 
-START_RATE = (10, 60)
-
 
 def start_call(account: Account, *, call_id: UUID, pair_id: UUID, kind: CallKind) -> CallLog:
     """Ring the partner, or answer the partner's call if that is already ringing."""
-    enforce_rate_limit("call_start", account.id, rate=START_RATE)
+    enforce_rate_limit("call_start_per_account", account.id)
     membership = get_membership(account.id, pair_id)
     if partner_call := _answer_ringing_call(membership):
         return partner_call
@@ -101,10 +99,12 @@ def _create_call(membership: Membership, call_id: UUID, kind: CallKind) -> CallL
     )
     save_and_emit(call, force_insert=True)
     send_ring(call.callee_id, call.id, call.kind, call.ring_expires_at)
+    # Robust, because the partner's phone already rings and every access checks the deadline.
     transaction.on_commit(
         lambda: expire_ring.apply_async(
             (str(call_id),), countdown=RING_TIMEOUT.total_seconds(), queue=settings.RING_QUEUE
-        )
+        ),
+        robust=True,
     )
     return call
 

@@ -22,12 +22,9 @@ return 0
 """
 
 
-def enforce_rate_limit(name: str, subject: object, rate: tuple[int, int] | None = None) -> None:
-    """Count one event for `subject`, or raise `rate_limited`.
-
-    `rate` is (event count, window in seconds) and defaults to `settings.RATE_LIMITS[name]`.
-    """
-    limit, window_sec = rate or settings.RATE_LIMITS[name]
+def enforce_rate_limit(name: str, subject: object) -> None:
+    """Count one event for `subject` under `settings.RATE_LIMITS[name]`, or raise `rate_limited`."""
+    limit, window_sec = settings.RATE_LIMITS[name]
     wait_ms = get_redis().register_script(SLIDING_WINDOW_SCRIPT)(
         keys=[build_redis_key("rate", name, compute_keyed_hash(name, str(subject)))],
         args=[int(time.time() * 1000), window_sec * 1000, limit, secrets.token_hex(8)],

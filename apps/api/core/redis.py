@@ -23,9 +23,3 @@ def get_redis() -> Redis:
 def build_redis_key(*parts: object) -> str:
     """Return a key or channel name under REDIS_KEY_PREFIX."""
     return ":".join([settings.REDIS_KEY_PREFIX, *map(str, parts)])
-
-
-def delete_prefixed_keys() -> None:
-    keys = list(get_redis().scan_iter(build_redis_key("*"), count=1000))
-    if keys:
-        get_redis().delete(*keys)

@@ -14,6 +14,7 @@ class PublicView(APIView):
 
     authentication_classes = []
     permission_classes = []
+    throttle_classes = []
 
 
 class HealthSerializer(CamelCaseSerializer):

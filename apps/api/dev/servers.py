@@ -1,4 +1,4 @@
-"""Connects to PostgreSQL and Redis, with errors that say which one is unreachable."""
+"""Maintenance access to PostgreSQL and Redis. A connection error says which is unreachable."""
 
 from typing import Any
 
@@ -7,7 +7,7 @@ import redis
 from django.core.management.base import CommandError
 from django.db import connection
 
-from core.redis import get_redis
+from core.redis import build_redis_key, get_redis
 
 
 def connect_to_maintenance_database() -> psycopg.Connection[Any]:
@@ -29,3 +29,9 @@ def require_redis() -> None:
             "Redis is unreachable. Start it, or set REDIS_URL, for example to "
             f"redis://localhost:6379/0.\n{error}"
         ) from error
+
+
+def delete_prefixed_keys() -> None:
+    keys = list(get_redis().scan_iter(build_redis_key("*"), count=1000))
+    if keys:
+        get_redis().delete(*keys)

@@ -15,7 +15,6 @@ from subscriptions.stores.lookup import fetch_subscription
 
 # The longest time for which a refund can go unnoticed.
 MAX_RECORD_AGE = timedelta(hours=6)
-VERIFICATION_RATE = (20, 600)
 
 
 def find_entitlement(account: Account) -> Entitlement | None:
@@ -44,7 +43,7 @@ def require_entitlement(account: Account) -> None:
 
 def verify_purchase(account: Account, *, store: str, token: str) -> Entitlement:
     """Look `token` up in `store`, and bind its subscription to `account`."""
-    enforce_rate_limit("purchase_verification", account.id, VERIFICATION_RATE)
+    enforce_rate_limit("purchase_per_account", account.id)
     subscription = fetch_subscription(store, token)
     in_use_error = ApiError(ErrorCode.PURCHASE_IN_USE, "The purchase belongs to another account.")
     # A purchase made by a deleted account can be restored to a new one.

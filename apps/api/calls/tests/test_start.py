@@ -3,11 +3,13 @@ import hmac
 import time
 from concurrent.futures import ThreadPoolExecutor
 from threading import Barrier
+from unittest.mock import patch
 
 import pytest
 from django.db import connection
 
 from calls.models import CallLog
+from calls.tasks import expire_ring
 from calls.tests.api import answer_call, start_call
 from subscriptions.tests.factories import create_entitlement
 
@@ -57,6 +59,13 @@ def test_start_for_another_pair_is_refused(outsider, pair):
 def test_start_with_a_used_id_leaves_that_call_open(alice, pair, call_id):
     assert start_call(alice, pair, id=call_id).json()["code"] == "invalid_request"
     assert CallLog.objects.get().status == "calling"
+
+
+def test_start_succeeds_when_the_expiry_task_cannot_be_queued(alice, pair):
+    create_entitlement(alice.account)
+
+    with patch.object(expire_ring, "apply_async", side_effect=ConnectionError):
+        assert start_call(alice, pair).status_code == 200
 
 
 def test_start_is_rate_limited(alice, pair):

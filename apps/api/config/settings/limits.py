@@ -12,7 +12,10 @@ _DEFAULT_RATE_LIMITS = {
     "pairing_attempt_per_ip": (120, 3600),
     "key_change_per_account": (20, 3600),
     "http_request_per_account": (600, 60),
+    "blob_request_per_account": (600, 60),
     "socket_handshake_per_account": (60, 60),
+    "call_start_per_account": (10, 60),
+    "purchase_per_account": (20, 600),
 }
 
 RATE_LIMITS: dict[str, tuple[int, int]] = {

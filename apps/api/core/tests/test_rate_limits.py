@@ -1,3 +1,5 @@
+from uuid import uuid4
+
 import pytest
 
 from core.errors import ApiError
@@ -6,9 +8,14 @@ from core.redis import build_redis_key, get_redis
 from testing.waiting import run_concurrently
 
 
+@pytest.fixture(autouse=True)
+def _add_limits(settings):
+    settings.RATE_LIMITS = settings.RATE_LIMITS | {"one_a_minute": (1, 60), "two_a_minute": (2, 60)}
+
+
 def is_allowed(subject="ina@example.com"):
     try:
-        enforce_rate_limit("example", subject, rate=(2, 60))
+        enforce_rate_limit("two_a_minute", subject)
     except ApiError:
         return False
     return True
@@ -32,11 +39,11 @@ def test_window_slides(clock):
 
 
 def test_refused_request_does_not_extend_the_wait(clock):
-    enforce_rate_limit("example", "subject", rate=(1, 60))
+    enforce_rate_limit("one_a_minute", "subject")
     for expected_wait_sec in (45, 30):
         clock.shift(15)
         with pytest.raises(ApiError) as refusal:
-            enforce_rate_limit("example", "subject", rate=(1, 60))
+            enforce_rate_limit("one_a_minute", "subject")
         assert refusal.value.retry_after_sec == expected_wait_sec
 
 
@@ -55,3 +62,11 @@ def test_http_flood_is_refused_for_that_account_only(alice, bob, settings):
         429,
         200,
     ]
+
+
+def test_blob_requests_have_a_limit_of_their_own(alice, settings):
+    names = ["http_request_per_account", "blob_request_per_account"]
+    settings.RATE_LIMITS = settings.RATE_LIMITS | dict.fromkeys(names, (1, 60))
+    paths = [f"/blobs/{uuid4()}", f"/blobs/{uuid4()}", "/calls/current"]
+
+    assert [alice.client.get(path).status_code for path in paths] == [404, 429, 200]

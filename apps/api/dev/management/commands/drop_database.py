@@ -7,8 +7,7 @@ from psycopg import sql
 
 from blobs.models import Blob
 from core.database import get_pool, release_connection
-from core.redis import delete_prefixed_keys
-from dev.servers import connect_to_maintenance_database, require_redis
+from dev.servers import connect_to_maintenance_database, delete_prefixed_keys, require_redis
 
 
 class Command(BaseCommand):
