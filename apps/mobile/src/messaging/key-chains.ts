@@ -12,6 +12,7 @@ import type { Envelope, EnvelopeKind } from '../api/types';
 import { logError } from '../utils/errors';
 import { MINUTE_MS } from '../utils/time';
 import { enqueueItem, enqueuePayload } from './outbox';
+import { repeatEditsAndReactions } from './own-updates';
 import type { PayloadOf } from './payloads';
 import type { Transaction } from './transaction';
 
@@ -66,9 +67,10 @@ export function openEnvelope(
 }
 
 async function enqueueOffer(transaction: Transaction, { publicKey }: KemKeyPair): Promise<void> {
-  const chainId = transaction.record.lastOfferedChainId;
+  const { lastOfferedChainId: chainId, receivingChain } = transaction.record;
+  const currentChainId = receivingChain?.chainId ?? SESSION_CHAIN_ID;
   transaction.updateRecord({ lastOfferedAt: transaction.now });
-  await enqueuePayload(transaction, { type: 'keyOffer', chainId, publicKey });
+  await enqueuePayload(transaction, { type: 'keyOffer', chainId, publicKey, currentChainId });
 }
 
 export async function offerNewKey(transaction: Transaction, keyPair: KemKeyPair): Promise<void> {
@@ -103,6 +105,13 @@ export function recoverFromLostAccept(transaction: Transaction, envelope: Envelo
   }
 }
 
+/** Messages under a lost chain show as failed. These updates have no receipt, so they are repeated. */
+async function repeatLostUpdates(transaction: Transaction, startTime: number): Promise<void> {
+  transaction.updateRecord({ sentProfile: null });
+  await enqueuePayload(transaction, { type: 'timer', ...transaction.record.timer });
+  await repeatEditsAndReactions(transaction, startTime);
+}
+
 export async function applyKeyOffer(
   transaction: Transaction,
   offer: PayloadOf<'keyOffer'>,
@@ -110,6 +119,11 @@ export async function applyKeyOffer(
   if (offer.chainId <= transaction.record.lastAcceptedChainId) return;
   transaction.updateRecord({ lastAcceptedChainId: offer.chainId });
   await enqueueItem(transaction, { type: 'keyAccept', offer });
+
+  const { sendingChain, sendingChainStartedAt } = transaction.record;
+  if (sendingChainStartedAt !== null && sendingChain?.chainId !== offer.currentChainId) {
+    await repeatLostUpdates(transaction, sendingChainStartedAt);
+  }
 }
 
 /**

@@ -68,6 +68,8 @@ const payloadSchema = z.discriminatedUnion('type', [
     type: z.literal('keyOffer'),
     chainId,
     publicKey: z.string().regex(KEM_PUBLIC_KEY_PATTERN),
+    /** The chain that the offering phone receives on. Tells the sender that an accept was lost. */
+    currentChainId: z.uint32(),
   }),
   z.object({
     type: z.literal('keyAccept'),

@@ -6,6 +6,7 @@ import { buildEnvelope } from '../../src/messaging/outbox-encryption';
 import { DAY_MS, HOUR_MS, SECOND_MS } from '../../src/utils/time';
 import { waitForState } from '../support';
 import { test } from '../support/dishonest-server-fixtures';
+import { sendFile, waitForAttachment } from '../support/media/attachment-actions';
 import {
   acceptNewKey,
   deliverAndReadText,
@@ -68,6 +69,8 @@ describe('recorded traffic', () => {
     const { alice, bob } = couple;
     await alice.chat.messages.setTimer(3600);
     await deliverAndReadText(alice, bob, 'secret');
+    const file = await waitForAttachment(bob, await sendFile(alice, 'secret'));
+    await bob.chat.readTracker.markOpened(file);
     await environment.advanceClocks(HOUR_MS);
     await waitUntilSettled(alice, bob);
 
@@ -77,6 +80,8 @@ describe('recorded traffic', () => {
 
     const types = new Set(plaintexts.map(({ type }) => type));
     expect(types).toEqual(new Set(['profile', 'keyOffer', 'keyAccept']));
+    expect(await hasTextOnDisk(alice, file.attachment.fileKey)).toBe(false);
+    expect(await hasTextOnDisk(bob, file.attachment.fileKey)).toBe(false);
   });
 
   test("has no used chain key left in the databases' bytes", async ({ couple: { alice, bob } }) => {
@@ -152,6 +157,20 @@ describe('key renewal survives', () => {
     await couple.alice.chat.messages.retryMessage(id);
 
     await expectRecovery(couple, 3, ['first', 'second']);
+  });
+
+  test('a dropped accept, after which an edit is repeated', async ({
+    couple,
+    relay,
+    environment,
+  }) => {
+    const { alice, bob } = couple;
+    void relay.dropNextEnvelope(isKeyUpdateFrom(alice));
+    await renewKeys(environment, couple, 'at seven');
+
+    await alice.chat.messages.editMessage(bob.getMessages()[0].id, 'at eight');
+
+    await expectRecovery(couple, 3, ['at eight']);
   });
 
   test.for([
