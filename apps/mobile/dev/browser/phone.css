@@ -24,6 +24,15 @@
   scrollbar-width: none;
 }
 
+/*
+ * A phone keeps a covered screen laid out. The web navigator gives it display: none, under which a
+ * list measures its rows as empty and loses its scroll position.
+ */
+.app [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 /* A phone draws no focus ring around a text field. */
 input,
 textarea {
