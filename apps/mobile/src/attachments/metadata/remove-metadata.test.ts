@@ -86,8 +86,10 @@ describe('a photo', () => {
     const photo = createPicture('avif');
     const video = addLocation(createVideo());
     const boxHeader = [encodeUint32(8 + video.length), Buffer.from('mpvd')];
-    const cleaned = await cleanFile(Buffer.concat([photo, ...boxHeader, video]), 'image');
-    expect(cleaned.includes('48.8584')).toBe(false);
+    const original = Buffer.concat([photo, ...boxHeader, video]);
+    const cleaned = await cleanFile(original, 'image');
+    expect(original.includes('Paris')).toBe(true);
+    expect(cleaned.includes('Paris')).toBe(false);
     expect(hashDecodedContent(cleaned)).toBe(hashDecodedContent(photo));
   });
 
