@@ -9,6 +9,9 @@ import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+/** The action moves below the text when it would leave the text less than this. */
+const MIN_TEXT_WIDTH = 176;
+
 interface BannerProps {
   icon: LucideIcon;
   text: string;
@@ -33,34 +36,36 @@ export function Banner({
   return (
     <View role="status" aria-live={detail === undefined ? 'polite' : 'off'} style={styles.banner}>
       <Icon icon={icon} size={iconSizes.md} color={isWarning ? 'textError' : 'textAccent'} />
-      <View style={styles.text}>
-        <Text maxFontSizeMultiplier={MAX_BAR_TEXT_SCALE} variant="secondary">
-          {text}
-        </Text>
-        {detail !== undefined && (
-          <Text
-            maxFontSizeMultiplier={MAX_BAR_TEXT_SCALE}
-            variant="caption"
-            color="textSecondary"
-            isTabular
-          >
-            {detail}
+      <View style={styles.content}>
+        <View style={styles.text}>
+          <Text maxFontSizeMultiplier={MAX_BAR_TEXT_SCALE} variant="secondary">
+            {text}
           </Text>
+          {detail !== undefined && (
+            <Text
+              maxFontSizeMultiplier={MAX_BAR_TEXT_SCALE}
+              variant="caption"
+              color="textSecondary"
+              isTabular
+            >
+              {detail}
+            </Text>
+          )}
+        </View>
+        {action && (
+          <Touchable onPress={() => action.onPress()} style={styles.action}>
+            <Text
+              maxFontSizeMultiplier={MAX_BAR_TEXT_SCALE}
+              variant="secondary"
+              weight={600}
+              color="textAccent"
+              isCentered
+            >
+              {action.label}
+            </Text>
+          </Touchable>
         )}
       </View>
-      {action && (
-        <Touchable onPress={() => action.onPress()} style={styles.action}>
-          <Text
-            maxFontSizeMultiplier={MAX_BAR_TEXT_SCALE}
-            variant="secondary"
-            weight={600}
-            color="textAccent"
-            isCentered
-          >
-            {action.label}
-          </Text>
-        </Touchable>
-      )}
       {onClose && (
         <View style={styles.close}>
           <IconButton icon={X} label={t('common.close')} onPress={() => onClose()} />
@@ -78,12 +83,23 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: spacing.lg,
     backgroundColor: colors.surface,
   },
-  text: { flex: 1, paddingVertical: spacing.md },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.md,
+    rowGap: spacing.sm,
+    paddingVertical: spacing.md,
+  },
+  text: { flexGrow: 1, flexBasis: MIN_TEXT_WIDTH },
   close: { marginStart: -spacing.sm, marginEnd: -spacing.md },
   action: {
     minWidth: sizes.touchTarget,
-    maxWidth: '40%',
+    maxWidth: '100%',
     minHeight: sizes.touchTarget,
+    marginVertical: -spacing.md,
+    paddingVertical: spacing.md,
     justifyContent: 'center',
   },
 }));

@@ -60,5 +60,5 @@ const styles = StyleSheet.create({
   },
   title: { alignSelf: 'stretch', marginTop: spacing.sm },
   body: { width: '100%', maxWidth: 300 },
-  actions: { gap: spacing.md, marginTop: spacing.md },
+  actions: { minWidth: 160, gap: spacing.md, marginTop: spacing.md },
 });

@@ -18,6 +18,7 @@ export interface RowProps extends Pick<
   /** The current setting, shown at the end. */
   value?: string;
   icon?: LucideIcon;
+  isIconDirectional?: boolean;
   trailing?: ReactNode;
   /** For a row that opens a screen or a list of choices. */
   hasChevron?: boolean;
@@ -33,6 +34,7 @@ export function Row({
   errorText,
   value,
   icon,
+  isIconDirectional,
   trailing,
   hasChevron = false,
   hasBorder = true,
@@ -46,7 +48,9 @@ export function Row({
   const style = [styles.row, hasBorder && styles.bordered, props.disabled && styles.disabled];
   const content = (
     <>
-      {icon && <Icon icon={icon} size={iconSizes.md} color={color} />}
+      {icon && (
+        <Icon icon={icon} isDirectional={isIconDirectional} size={iconSizes.md} color={color} />
+      )}
       <View style={styles.texts}>
         <View style={styles.titleLine}>
           <Text color={color} weight={isEmphasized ? 600 : 400} style={styles.text}>
@@ -63,7 +67,11 @@ export function Row({
             {description}
           </Text>
         )}
-        <ErrorText text={errorText} />
+        {errorText ? (
+          <View style={styles.error}>
+            <ErrorText text={errorText} />
+          </View>
+        ) : null}
       </View>
       {trailing}
       {hasChevron && (
@@ -107,4 +115,5 @@ const useStyles = createThemedStyles((colors) => ({
     columnGap: spacing.md,
   },
   text: { flexShrink: 1 },
+  error: { paddingTop: spacing.sm },
 }));

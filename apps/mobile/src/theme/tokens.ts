@@ -51,7 +51,7 @@ const lightColors: Colors = {
   textAccent: '#AE3F1E',
   textError: '#B3202C',
   border: 'rgba(16, 33, 31, 0.13)',
-  pressed: 'rgba(16, 33, 31, 0.06)',
+  pressed: 'rgba(120, 80, 20, 0.09)',
 };
 
 export type ThemeName = 'brand' | 'dark' | 'light';
@@ -110,7 +110,7 @@ export const MAX_BAR_TEXT_SCALE = 1.3;
 
 export const typeScale = {
   wordmark: { fontSize: 56, lineHeight: 64, weight: 700, tracking: -0.04, maxScale: 1 },
-  headline: { fontSize: 32, lineHeight: 36, weight: 700, tracking: -0.03, maxScale: 1.4 },
+  headline: { fontSize: 32, lineHeight: 36, weight: 700, tracking: -0.03, maxScale: 1.3 },
   code: { fontSize: 28, lineHeight: 36, weight: 600, maxScale: 1.2 },
   title: { fontSize: 24, lineHeight: 28, weight: 700, tracking: -0.02, maxScale: 1.6 },
   header: { fontSize: 18, lineHeight: 24, weight: 600 },

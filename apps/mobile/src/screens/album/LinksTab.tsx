@@ -3,7 +3,7 @@ import MessageSquare from 'lucide-react-native/icons/message-square';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Icon, IconButton, Text, Tile, Touchable } from '../../components';
+import { Icon, IconButton, Text, Tile, Touchable, UserText } from '../../components';
 import type { Message } from '../../database/message';
 import { useOpenUrl } from '../../hooks';
 import { useAppNavigation } from '../../navigation/routes';
@@ -51,9 +51,7 @@ function LinkRow({ entry }: { entry: LinkEntry }): ReactElement {
           <Icon icon={LinkIcon} size={iconSizes.md} color="textAccent" />
         </Tile>
         <View style={styles.texts}>
-          <Text weight={500} numberOfLines={1}>
-            {entry.value}
-          </Text>
+          <UserText text={entry.value} weight={500} numberOfLines={1} style={styles.url} />
           <Text variant="caption" color="textSecondary">
             {dateText}
           </Text>
@@ -94,4 +92,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   texts: { flex: 1 },
+  url: { alignSelf: 'flex-start', maxWidth: '100%' },
 });

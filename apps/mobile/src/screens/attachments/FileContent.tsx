@@ -2,7 +2,7 @@ import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { getExtension, sanitizeFileName } from '../../attachments/file-names';
-import { Icon, Spinner, Text, Tile, Touchable } from '../../components';
+import { Icon, Spinner, Text, Tile, Touchable, UserText } from '../../components';
 import type { AttachmentMessage } from '../../database/attachment-queries';
 import { iconSizes, radii, sizes, spacing, type ColorName } from '../../theme';
 import type { ContentColors } from './content-props';
@@ -58,9 +58,13 @@ export function FileContent({
           )}
         </Tile>
         <View style={styles.texts}>
-          <Text color={colors.primary} weight={500} numberOfLines={2}>
-            {name}
-          </Text>
+          <UserText
+            text={name}
+            color={colors.primary}
+            weight={500}
+            numberOfLines={2}
+            style={styles.name}
+          />
           <View style={styles.detailLine}>
             <Text variant="caption" color={colors.secondary} isTabular style={styles.details}>
               {details}
@@ -82,6 +86,7 @@ const styles = StyleSheet.create({
   content: { gap: spacing.sm, padding: spacing.sm, paddingEnd: spacing.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   texts: { flexGrow: 1, flexShrink: 1 },
+  name: { alignSelf: 'flex-start', maxWidth: '100%' },
   detailLine: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -31,7 +31,7 @@ export function TransferOverlay({ transfer, onLongPress }: TransferOverlayProps)
         </IconButton>
       )}
       {errorText !== null && (
-        <Text variant="caption" color="white" isCentered style={styles.problem}>
+        <Text variant="caption" color="white" isCentered style={styles.error}>
           {errorText}
         </Text>
       )}
@@ -47,7 +47,9 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radii.full,
     backgroundColor: colors.scrim,
   },
-  problem: {
+  error: {
+    // Keeps clear of the bubble's time.
+    marginBottom: spacing.xl,
     paddingHorizontal: spacing.sm,
     paddingVertical: spacing.xs,
     borderRadius: radii.control,

@@ -54,5 +54,5 @@ const useStyles = createThemedStyles((colors) => ({
   line: { height: 3, borderRadius: radii.full, backgroundColor: colors.textSecondary },
   thumb: { width: spacing.md, height: spacing.md, borderRadius: radii.full },
   played: { backgroundColor: colors.accent },
-  duration: { marginEnd: spacing.sm },
+  duration: { marginHorizontal: spacing.sm },
 }));

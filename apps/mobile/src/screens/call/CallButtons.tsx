@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { IconButton } from '../../components';
-import { useChat, useSession } from '../../hooks';
+import { useChat, useLayoutDirection, useSession } from '../../hooks';
 import { useAppNavigation } from '../../navigation/routes';
 import { createThemedStyles, radii, spacing, useTheme } from '../../theme';
 
@@ -25,6 +25,8 @@ export function CallButtons(): ReactElement[] {
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
+  // The icons are not mirrored, so their free corner is always the top right one.
+  const badgePosition = useLayoutDirection() === 'rtl' ? { start: 0 } : { end: 0 };
   const navigation = useAppNavigation();
   const { calls } = useChat();
   const canPlaceCalls = useStore(useSession().subscription.store, (state) => state.canPlaceCalls);
@@ -45,7 +47,7 @@ export function CallButtons(): ReactElement[] {
       onPress={() => void calls.startCall(kind)}
     >
       {!canPlaceCalls && (
-        <View aria-hidden style={styles.badge}>
+        <View aria-hidden style={[styles.badge, badgePosition]}>
           <Lock
             size={BADGE_ICON_SIZE}
             color={colors.textSecondary}
@@ -60,8 +62,7 @@ export function CallButtons(): ReactElement[] {
 const useStyles = createThemedStyles((colors) => ({
   badge: {
     position: 'absolute',
-    top: spacing.xs,
-    end: spacing.xxs,
+    top: spacing.xxs,
     width: BADGE_SIZE,
     height: BADGE_SIZE,
     alignItems: 'center',

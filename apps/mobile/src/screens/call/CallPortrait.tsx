@@ -8,7 +8,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import { type CallState, isAwaitingAnswer } from '../../calls/call-state';
-import { Avatar, Text } from '../../components';
+import { Avatar, Text, UserText } from '../../components';
 import { useIsShortScreen, usePartner } from '../../hooks';
 import { AVATAR_RADIUS_RATIO, createThemedStyles, spacing } from '../../theme';
 import { CallStatus } from './CallStatus';
@@ -60,9 +60,14 @@ export function CallPortrait({ state, hasSelfView }: CallPortraitProps): ReactEl
         />
         <Avatar name={name} photo={photo} size={avatarSize} />
       </View>
-      <Text role="heading" variant="headline" isCentered numberOfLines={2} style={styles.name}>
-        {name}
-      </Text>
+      <UserText
+        text={name}
+        role="heading"
+        variant="headline"
+        isCentered
+        numberOfLines={2}
+        style={styles.name}
+      />
       <CallStatus state={state} variant="header" weight={400} color="textSecondary" />
     </ScrollView>
   );

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import type { ActiveCall } from '../../calls/active-call';
-import { IconButton, Screen, Text } from '../../components';
+import { IconButton, Screen, UserText } from '../../components';
 import { useBackButton, useChat, usePartner } from '../../hooks';
 import { sizes, spacing } from '../../theme';
 import { CallControls } from './CallControls';
@@ -60,9 +60,7 @@ export function CallScreen({ call, canMinimize }: CallScreenProps): ReactElement
           </View>
           {mainVideo && (
             <View style={styles.title}>
-              <Text role="heading" variant="header" isCentered numberOfLines={1}>
-                {name}
-              </Text>
+              <UserText text={name} role="heading" variant="header" isCentered numberOfLines={1} />
               <CallStatus state={state} variant="secondary" />
             </View>
           )}

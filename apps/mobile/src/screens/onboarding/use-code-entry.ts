@@ -43,6 +43,7 @@ export function useCodeEntry({
         'too_many_attempts',
         'code_unknown',
         'own_code',
+        'partner_already_paired',
       ),
     );
   });

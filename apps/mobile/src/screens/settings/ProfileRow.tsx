@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
-import { Avatar, Icon, Text, Touchable } from '../../components';
+import { Avatar, Icon, Touchable, UserText } from '../../components';
 import { useSession } from '../../hooks';
 import { createThemedStyles, iconSizes, sizes, spacing } from '../../theme';
 
@@ -21,12 +21,14 @@ export function ProfileRow({ onPress }: { onPress: () => void }): ReactElement {
     >
       <Avatar isOwn name={name ?? account.email} photo={photo} size={52} />
       <View style={styles.texts}>
-        <Text variant="header" numberOfLines={2}>
-          {name}
-        </Text>
-        <Text variant="secondary" color="textSecondary" numberOfLines={1}>
-          {account.email}
-        </Text>
+        <UserText text={name ?? ''} variant="header" numberOfLines={2} style={styles.text} />
+        <UserText
+          text={account.email}
+          variant="secondary"
+          color="textSecondary"
+          numberOfLines={1}
+          style={styles.text}
+        />
       </View>
       <Icon icon={ChevronRight} isDirectional size={iconSizes.md} color="textSecondary" />
     </Touchable>
@@ -43,4 +45,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderBottomColor: colors.border,
   },
   texts: { flex: 1 },
+  text: { alignSelf: 'flex-start', maxWidth: '100%' },
 }));

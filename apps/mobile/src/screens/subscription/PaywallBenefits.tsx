@@ -37,7 +37,9 @@ export function PaywallBenefits(): ReactElement {
           <Avatar name={partner.name} photo={partner.photo} size={AVATAR_SIZE} />
         </View>
       )}
-      <Headline style={styles.headline}>{t('subscription.headline')}</Headline>
+      <Headline variant={isShortScreen ? 'title' : 'headline'} style={styles.headline}>
+        {t('subscription.headline')}
+      </Headline>
       <Benefit icon={Video} text={t('subscription.benefits.unlimited')} />
       <Benefit icon={EarOff} text={t('subscription.benefits.encrypted')} />
       <Benefit

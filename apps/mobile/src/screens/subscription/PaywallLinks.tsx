@@ -51,14 +51,17 @@ export function PaywallLinks({
           {t('subscription.restore')}
         </Text>
       </Touchable>
-      <Link label={t('subscription.terms')} url={termsUrl} />
-      <Link label={t('subscription.privacy')} url={privacyUrl} />
+      <View style={styles.links}>
+        <Link label={t('subscription.terms')} url={termsUrl} />
+        <Link label={t('subscription.privacy')} url={privacyUrl} />
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   links: {
+    maxWidth: '100%',
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'center',

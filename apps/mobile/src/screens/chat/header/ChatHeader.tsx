@@ -3,7 +3,7 @@ import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Avatar, Icon, Text, Touchable } from '../../../components';
+import { Avatar, Icon, Touchable, UserText } from '../../../components';
 import { useConversation, useHasEnded, usePartner } from '../../../hooks';
 import { useAppNavigation } from '../../../navigation/routes';
 import { createThemedStyles, iconSizes, MAX_BAR_TEXT_SCALE, sizes, spacing } from '../../../theme';
@@ -30,14 +30,13 @@ export function ChatHeader(): ReactElement {
         <Avatar name={name} photo={photo} />
         <View style={styles.texts}>
           <View style={styles.nameLine}>
-            <Text
+            <UserText
+              text={name}
               variant="header"
               numberOfLines={1}
               maxFontSizeMultiplier={MAX_BAR_TEXT_SCALE}
               style={styles.name}
-            >
-              {name}
-            </Text>
+            />
             <View
               role="img"
               aria-label={isVerified ? t('chat.verified') : t('chat.notVerified')}

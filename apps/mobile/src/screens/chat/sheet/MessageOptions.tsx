@@ -47,7 +47,12 @@ export function MessageOptions({
   return (
     <>
       {canRespond && (
-        <Row icon={Reply} title={t('chat.actions.reply')} onPress={() => selectOption(onReply)} />
+        <Row
+          icon={Reply}
+          isIconDirectional
+          title={t('chat.actions.reply')}
+          onPress={() => selectOption(onReply)}
+        />
       )}
       {body !== null && (
         <Row
@@ -63,6 +68,7 @@ export function MessageOptions({
         <Row
           testID="action-unsend"
           icon={Undo2}
+          isIconDirectional
           title={t('chat.actions.unsend')}
           trailing={
             message.state !== 'queued' && (
