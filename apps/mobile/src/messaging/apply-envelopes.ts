@@ -70,6 +70,12 @@ async function applyUpdate(
   }
 }
 
+async function handleUndecryptable(transaction: Transaction, envelope: Envelope): Promise<void> {
+  recoverFromLostAccept(transaction, envelope);
+  if (envelope.kind === 'message') await storeUndecryptable(transaction, envelope);
+  if (envelope.kind === 'unsend') transaction.updateRecord({ expectsUnsentMessages: true });
+}
+
 function isNewFromPartner({ record }: Transaction, envelope: Envelope): boolean {
   return (
     envelope.pairId === record.pairId &&
@@ -104,8 +110,7 @@ export async function applyEnvelopes(
 
     await storeMessages(transaction, pendingMessages.splice(0));
     if (plaintext === null) {
-      recoverFromLostAccept(transaction, envelope);
-      if (isMessage) await storeUndecryptable(transaction, envelope);
+      await handleUndecryptable(transaction, envelope);
       continue;
     }
     const payload = parsePayload(envelope.kind, plaintext);

@@ -46,7 +46,7 @@ export interface ConversationRecord extends ChainState, HistoryState {
   /** A different key that the server reports. Nothing is sent until the user accepts it. */
   pendingPartnerKey: DeviceKey | null;
   isPartnerVerified: boolean;
-  /** True from a change of the user's own key until the partner's list of unsends arrives. */
+  /** This phone may have missed an unsend notice, so it accepts the partner's next list. */
   expectsUnsentMessages: boolean;
 
   lastSequenceNumber: number;

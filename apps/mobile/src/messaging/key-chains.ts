@@ -12,7 +12,7 @@ import type { Envelope, EnvelopeKind } from '../api/types';
 import { logError } from '../utils/errors';
 import { MINUTE_MS } from '../utils/time';
 import { enqueueItem, enqueuePayload } from './outbox';
-import { repeatEditsAndReactions } from './own-updates';
+import { repeatOwnUpdates } from './own-updates';
 import type { PayloadOf } from './payloads';
 import type { Transaction } from './transaction';
 
@@ -105,13 +105,6 @@ export function recoverFromLostAccept(transaction: Transaction, envelope: Envelo
   }
 }
 
-/** Messages under a lost chain show as failed. These updates have no receipt, so they are repeated. */
-async function repeatLostUpdates(transaction: Transaction, startTime: number): Promise<void> {
-  transaction.updateRecord({ sentProfile: null });
-  await enqueuePayload(transaction, { type: 'timer', ...transaction.record.timer });
-  await repeatEditsAndReactions(transaction, startTime);
-}
-
 export async function applyKeyOffer(
   transaction: Transaction,
   offer: PayloadOf<'keyOffer'>,
@@ -122,7 +115,7 @@ export async function applyKeyOffer(
 
   const { sendingChain, sendingChainStartedAt } = transaction.record;
   if (sendingChainStartedAt !== null && sendingChain?.chainId !== offer.currentChainId) {
-    await repeatLostUpdates(transaction, sendingChainStartedAt);
+    await repeatOwnUpdates(transaction, sendingChainStartedAt);
   }
 }
 

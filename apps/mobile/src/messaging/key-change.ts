@@ -5,18 +5,12 @@ import { startOwnTimers } from '../database/expiry-queries';
 import { cancelTransfers } from '../history/history-protocol';
 import { INITIAL_CHAIN_STATE } from './conversation-record';
 import { SERVER_RETENTION_MS } from './message-rules';
-import {
-  deleteRows,
-  discardTransmissions,
-  enqueuePayload,
-  listAllRows,
-  type OutboxRow,
-} from './outbox';
-import { repeatEditsAndReactions, repeatUnsends } from './own-updates';
+import { deleteRows, discardTransmissions, listAllRows, type OutboxRow } from './outbox';
+import { repeatOwnUpdates } from './own-updates';
 import type { Payload } from './payloads';
 import { insertSystemLine } from './system-lines';
 import type { Transaction } from './transaction';
-import { completeQueuedUnsends } from './unsend';
+import { completePendingUnsends } from './unsend';
 
 const KEY_BOUND_PAYLOAD_TYPES: readonly Payload['type'][] = [
   'keyOffer',
@@ -55,18 +49,19 @@ async function announceKeyChange(transaction: Transaction, fromMe: boolean): Pro
   });
 }
 
-/** Restarts both directions at chain 0, and queues what a new phone cannot know. */
+/** Restarts both directions at chain 0, and queues what the key change may have lost. */
 async function restartSession(transaction: Transaction): Promise<void> {
-  const { database, record } = transaction;
+  const { database, now } = transaction;
   await abandonPendingReceipts(transaction);
   await deleteRows(database, (await listAllRows(database)).filter(isBoundToOldKey));
+  await completePendingUnsends(transaction);
   await discardTransmissions(database);
-  transaction.updateRecord({ ...INITIAL_CHAIN_STATE, sentProfile: null });
-  await enqueuePayload(transaction, { type: 'timer', ...record.timer });
+  transaction.updateRecord({ ...INITIAL_CHAIN_STATE, expectsUnsentMessages: true });
+  await repeatOwnUpdates(transaction, now - SERVER_RETENTION_MS);
 }
 
 export async function applyOwnKeyChange(transaction: Transaction, ownKeyId: number): Promise<void> {
-  transaction.updateRecord({ ownKeyId, lastSequenceNumber: 0, expectsUnsentMessages: true });
+  transaction.updateRecord({ ownKeyId, lastSequenceNumber: 0 });
   if (transaction.record.hasEnded) return;
   await announceKeyChange(transaction, true);
   // This phone lacks what arrived while the account was signed in elsewhere.
@@ -94,9 +89,4 @@ export async function acceptPartnerKey(transaction: Transaction, key: DeviceKey)
   if (!isSameKey(key, transaction.record.pendingPartnerKey)) return;
   transaction.updateRecord({ partnerKey: key, pendingPartnerKey: null });
   await restartSession(transaction);
-  await completeQueuedUnsends(transaction);
-  // The server deleted the notices that were addressed to the old key.
-  const startTime = transaction.now - SERVER_RETENTION_MS;
-  await repeatUnsends(transaction, startTime);
-  await repeatEditsAndReactions(transaction, startTime);
 }

@@ -70,7 +70,8 @@ export async function resolveContent(
 
   switch (item.type) {
     case 'message':
-      return row.isUnsending ? null : resolveMessage(database, row);
+      // A receipt for an earlier envelope can settle a message that was queued again.
+      return row.state === 'queued' && !row.isUnsending ? resolveMessage(database, row) : null;
     case 'edit':
       return resolveEdit(row);
     case 'reaction':

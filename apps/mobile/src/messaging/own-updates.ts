@@ -15,7 +15,7 @@ export async function recordOwnUpdate(transaction: Transaction, item: OutboxItem
 }
 
 /** Queues the list of the user's unsends from `startTime` on. */
-export async function repeatUnsends(transaction: Transaction, startTime: number): Promise<void> {
+async function repeatUnsends(transaction: Transaction, startTime: number): Promise<void> {
   const unsends = await transaction.database
     .selectFrom('ownUpdates')
     .select('messageId')
@@ -41,4 +41,15 @@ export async function repeatEditsAndReactions(
   for (const { type, messageId } of updates) {
     if (type !== 'unsend') await enqueueItem(transaction, { type, messageId, isRepeat: true });
   }
+}
+
+/**
+ * Call when envelopes from `startTime` on may not have reached the partner. Messages among them show
+ * as failed. Everything else has no receipt, so it is queued again.
+ */
+export async function repeatOwnUpdates(transaction: Transaction, startTime: number): Promise<void> {
+  transaction.updateRecord({ sentProfile: null });
+  await enqueuePayload(transaction, { type: 'timer', ...transaction.record.timer });
+  await repeatUnsends(transaction, startTime);
+  await repeatEditsAndReactions(transaction, startTime);
 }

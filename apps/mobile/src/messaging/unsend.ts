@@ -22,14 +22,18 @@ export async function requestUnsend(transaction: Transaction, messageId: string)
   await enqueueItem(transaction, { type: 'unsend', messageId, envelopeId: row.envelopeId });
 }
 
-/** Completes the unsends of messages that the server never acknowledged under the old key. */
-export async function completeQueuedUnsends(transaction: Transaction): Promise<void> {
+/**
+ * Call at a key change. The server may no longer hold their targets, and an unsent message must not
+ * be encrypted again, so these unsends reach the partner in the repeated list instead.
+ */
+export async function completePendingUnsends(transaction: Transaction): Promise<void> {
   const { database } = transaction;
   for (const row of await listAllRows(database)) {
     if (row.item.type !== 'unsend') continue;
     const { messageId } = row.item;
-    if ((await findMessageRow(database, messageId))?.state !== 'queued') continue;
-    await deleteMessage(database, messageId);
+    const isQueued = (await findMessageRow(database, messageId))?.state === 'queued';
+    if (isQueued) await deleteMessage(database, messageId);
+    else await eraseMessageContent(database, messageId);
     await deleteRows(database, [row]);
     await recordOwnUpdate(transaction, row.item);
   }
@@ -52,7 +56,7 @@ export async function applyUnsend(
   }
 }
 
-/** Applies once after the user's key changed, so that it cannot bypass the unsend window. */
+/** The server checks no window for this list, so it applies only when a notice may be lost. */
 export async function applyUnsentMessages(
   transaction: Transaction,
   { messageIds }: PayloadOf<'unsentMessages'>,

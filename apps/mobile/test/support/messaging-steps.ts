@@ -37,7 +37,7 @@ export async function waitUntilSettled(...clients: TestClient[]): Promise<void> 
       const confirmations = await Promise.all(clients.map(syncAndCheckIdle));
       return [...results, ...confirmations].every(Boolean) && getProgress() === progress;
     },
-    { timeout: 60_000, interval: 10 },
+    { timeout: 60_000, interval: 50 },
   );
 }
 
