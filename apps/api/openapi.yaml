@@ -303,6 +303,8 @@ paths:
   /calls/{id}/ringing:
     post:
       operationId: reportCallRinging
+      description: Also returns the ICE servers, so that the callee can connect as
+        soon as it answers.
       parameters:
       - in: path
         name: id
@@ -319,7 +321,7 @@ paths:
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/Call'
+                $ref: '#/components/schemas/JoinedCall'
           description: ''
         default:
           description: A refusal.

@@ -23,8 +23,8 @@ from pairs.selectors import get_membership
 
 
 def build_joined_response(call: CallLog, account_id: UUID) -> Response:
-    joined_call = {"call": call, "ice_servers": build_ice_servers(account_id)}
-    return Response(JoinedCallSerializer(joined_call).data)
+    ice_servers = [] if call.ended_at else build_ice_servers(account_id)
+    return Response(JoinedCallSerializer({"call": call, "ice_servers": ice_servers}).data)
 
 
 class StartCallView(APIView):
@@ -62,10 +62,11 @@ class EndedCallsView(APIView):
 
 
 class RingingView(APIView):
-    @extend_schema(operation_id="reportCallRinging", request=None, responses=CallSerializer)
+    @extend_schema(operation_id="reportCallRinging", request=None, responses=JoinedCallSerializer)
     def post(self, request: Request, pk: UUID) -> Response:
-        call = services.report_ringing(get_account(request).id, pk)
-        return Response(CallSerializer(call).data)
+        """Also returns the ICE servers, so that the callee can connect as soon as it answers."""
+        account_id = get_account(request).id
+        return build_joined_response(services.report_ringing(account_id, pk), account_id)
 
 
 class AnswerCallView(APIView):

@@ -67,3 +67,5 @@ def delete_envelopes_addressed_to(account_id: UUID) -> None:
 
 def delete_expired_envelopes() -> None:
     delete_in_batches(Envelope.objects.filter(delete_at__lte=timezone.now()))
+    # A send that raced an unpairing can commit after the pair's envelopes were deleted.
+    delete_in_batches(Envelope.objects.filter(pair__dissolved_at__isnull=False))

@@ -23,7 +23,17 @@ def test_ringing_reaches_the_caller(events, alice, bob, call_id):
 def test_late_ringing_report_does_not_undo_the_answer(bob, call_id):
     answer_call(bob, call_id)
 
-    assert bob.client.post(f"/calls/{call_id}/ringing").json()["status"] == "answered"
+    assert bob.client.post(f"/calls/{call_id}/ringing").json()["call"]["status"] == "answered"
+
+
+def test_ringing_report_returns_the_relay(bob, call_id):
+    body = bob.client.post(f"/calls/{call_id}/ringing").json()
+
+    assert body["iceServers"][0]["urls"] == ["turn:relay.example:3478"]
+
+
+def test_ended_call_yields_no_relay_credential(bob, expired_call_id):
+    assert bob.client.post(f"/calls/{expired_call_id}/ringing").json()["iceServers"] == []
 
 
 def test_answer_needs_no_entitlement(bob, call_id):

@@ -1,6 +1,7 @@
 from datetime import timedelta
 
 import pytest
+from django.utils import timezone
 
 from core.tasks import delete_expired_data
 from envelopes.models import Envelope
@@ -94,3 +95,12 @@ def test_other_kinds_wait_for_a_phone_that_is_off(connect, alice, bob, pair, clo
     delete_expired_data()
 
     assert len(connect(bob).sync(pair)["envelopes"]) == 1
+
+
+def test_envelope_that_outlived_its_pair_is_deleted(pair, message):
+    pair.dissolved_at = timezone.now()
+    pair.save()
+
+    delete_expired_data()
+
+    assert not Envelope.objects.exists()

@@ -56,6 +56,8 @@ export class ActiveCall {
   private readonly timeoutTimer: Timer;
   private readonly releaseConnection: Unsubscribe;
   private peer: PeerSession | null = null;
+  /** From the ringing report. With them, an answer connects without waiting for the server. */
+  private iceServers: IceServer[] | null = null;
 
   constructor(
     private readonly context: CallContext,
@@ -98,11 +100,10 @@ export class ActiveCall {
   }
 
   async startRinging(): Promise<void> {
-    const { platform, api } = this.context;
     try {
-      const result = await platform.callUi.showIncomingCall(this.getSystemCall());
+      const result = await this.context.platform.callUi.showIncomingCall(this.getSystemCall());
       if (result === 'busy') this.endCall('busy');
-      else logRejection('reportRinging', api.reportRinging(this.state.id));
+      else logRejection('reportRinging', this.reportRinging());
     } catch (error) {
       logError('showIncomingCall', error);
       this.endCall('failed');
@@ -117,11 +118,12 @@ export class ActiveCall {
     if (usesCamera) void this.media.setCameraOn(true);
     if (this.state.kind === 'video') void this.media.preferSpeaker();
     try {
-      const [{ iceServers }, audioTrack] = await Promise.all([
-        api.answerCall(this.state.id),
-        platform.callUi.answerCall(this.state.id).then(() => this.startMedia()),
-      ]);
-      this.connectPeer(iceServers, audioTrack);
+      const answer = api.answerCall(this.state.id);
+      const connection = platform.callUi.answerCall(this.state.id).then(async () => {
+        const audioTrack = await this.startMedia();
+        this.connectPeer(this.iceServers ?? (await answer).iceServers, audioTrack);
+      });
+      await Promise.all([answer, connection]);
     } catch (error) {
       logError('answerCall', error);
       this.endCall(hasErrorCode(error, 'call_ended') ? 'cancelled' : 'failed');
@@ -154,6 +156,10 @@ export class ActiveCall {
       // The system has stopped ringing, so the call cannot wait for the microphone permission.
       if (this.state.phase === 'incoming') this.endCall('failed');
     }
+  }
+
+  private async reportRinging(): Promise<void> {
+    this.iceServers = (await this.context.api.reportRinging(this.state.id)).iceServers;
   }
 
   private getSystemCall(): SystemCall {

@@ -25,13 +25,21 @@ export class CallApi {
     return this.http.sendRequest('post', '/calls', { body });
   }
 
+  /** Tries twice, because the first request of a phone that just woke up can be lost. */
   answerCall(id: string): Promise<Schemas['JoinedCall']> {
-    return this.http.sendRequest('post', '/calls/{id}/answer', { pathParameters: { id } });
+    const sendAnswer = (): Promise<Schemas['JoinedCall']> =>
+      this.http.sendRequest('post', '/calls/{id}/answer', { pathParameters: { id } });
+    return sendAnswer().catch((error: unknown) => {
+      if (!hasErrorCode(error, 'network_error', 'internal_error')) throw error;
+      return sendAnswer();
+    });
   }
 
-  async reportRinging(id: string): Promise<void> {
+  async reportRinging(id: string): Promise<Schemas['JoinedCall']> {
     const options = { pathParameters: { id } };
-    this.onCallUpdated(await this.http.sendRequest('post', '/calls/{id}/ringing', options));
+    const response = await this.http.sendRequest('post', '/calls/{id}/ringing', options);
+    this.onCallUpdated(response.call);
+    return response;
   }
 
   /** Retries until the server has the ending. */

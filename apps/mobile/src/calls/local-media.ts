@@ -127,7 +127,7 @@ export class LocalMedia {
     // A phone cannot open both cameras, so the old one is released first.
     this.releaseCamera();
     await callUi.setCameraEnabled(this.callId, isNeeded);
-    if (!isNeeded) return;
+    if (!isNeeded || !this.callId) return;
     const capture = this.keepUnlessStopped(await webRtc.captureCamera(facing));
     this.camera = { capture, facing };
     this.store.setState({ videoTrack: capture.track });
