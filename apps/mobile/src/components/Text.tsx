@@ -45,6 +45,7 @@ export function Text({
   const { maxScale = MAX_TEXT_SCALE }: TypeStyle = typeScale[variant];
   return (
     <NativeText
+      lineBreakStrategyIOS="hangul-word"
       maxFontSizeMultiplier={maxScale}
       {...props}
       style={[

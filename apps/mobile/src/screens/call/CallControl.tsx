@@ -46,7 +46,11 @@ export function CallControl({ icon, label, variant, onPress }: CallControlProps)
       <Text
         variant="caption"
         isCentered
-        numberOfLines={2}
+
+        // A single word shrinks to fit instead of breaking.
+        numberOfLines={/[ -]/.test(label) ? 2 : 1}
+        adjustsFontSizeToFit
+        style={styles.label}
         maxFontSizeMultiplier={MAX_BAR_TEXT_SCALE}
       >
         {label}
@@ -57,4 +61,5 @@ export function CallControl({ icon, label, variant, onPress }: CallControlProps)
 
 const styles = StyleSheet.create({
   control: { flex: 1, alignItems: 'center', gap: spacing.sm },
+  label: { alignSelf: 'stretch' },
 });

@@ -59,10 +59,11 @@ function LiveRecording({ onStop }: Pick<RecordingBarProps, 'onStop'>): ReactElem
 function DraftPlayer({ draft }: { draft: StoredFile }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const rowStyle = useLeftToRightRow();
   const playback = useVoicePlayback(draft);
   const timeMs = playback.isCurrent ? playback.positionMs : (draft.attachment.durationMs ?? 0);
   return (
-    <View style={[styles.panel, styles.draftPanel]}>
+    <View style={[styles.panel, rowStyle]}>
       <IconButton
         icon={playback.isPlaying ? Pause : Play}
         size={iconSizes.md}
@@ -101,7 +102,6 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   livePanel: { paddingStart: spacing.md },
-  draftPanel: { paddingEnd: spacing.md },
-  draftTime: { marginStart: spacing.sm },
+  draftTime: { marginHorizontal: spacing.md },
   levels: { flex: 1, alignItems: 'center', marginStart: spacing.sm },
 }));

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon, Text, Touchable } from '../../components';
-import { useChat, useFormatters } from '../../hooks';
+import { useChat, useFormatters, useLeftToRightRow } from '../../hooks';
 import { formatClockDuration } from '../../i18n/formatters';
 import {
   createThemedStyles,
@@ -56,6 +56,7 @@ export function VoiceNoteContent({
 }: ContentProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const leftToRightRow = useLeftToRightRow();
   const { readTracker } = useChat();
   const { status, percent, errorText, action: transferAction } = useTransfer(message);
   const playback = useVoicePlayback(message, () => readTracker.markOpened(message));
@@ -71,7 +72,7 @@ export function VoiceNoteContent({
 
   return (
     <View style={[styles.content, { width: Math.min(CONTENT_WIDTH, maxWidth) }]}>
-      <View style={styles.row}>
+      <View style={[styles.row, leftToRightRow]}>
         <Touchable
           aria-label={action.label}
           disabled={status === 'unavailable'}
@@ -89,7 +90,7 @@ export function VoiceNoteContent({
           )}
         </Touchable>
         <View style={styles.details}>
-          <View style={[styles.row, styles.track]}>
+          <View style={[styles.row, styles.track, leftToRightRow]}>
             <WaveformScrubber attachment={attachment} playback={playback} colors={colors} />
             {playback.isCurrent && <SpeedButton playback={playback} />}
           </View>
@@ -113,8 +114,8 @@ export function VoiceNoteContent({
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  content: { gap: spacing.sm, padding: spacing.sm, paddingEnd: spacing.md },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  content: { gap: spacing.sm, padding: spacing.sm },
+  row: { alignItems: 'center', gap: spacing.xs },
   target: {
     width: sizes.touchTarget,
     height: sizes.touchTarget,
@@ -123,7 +124,7 @@ const useStyles = createThemedStyles((colors) => ({
   },
   button: { borderRadius: radii.control, backgroundColor: colors.accent },
   ownButton: { backgroundColor: colors.onAccent },
-  details: { flex: 1 },
+  details: { flex: 1, marginHorizontal: spacing.xs },
   // The touch target is taller than the bars, and overlaps the padding and the footer.
   track: { marginTop: -spacing.sm, marginBottom: -spacing.sm + spacing.xxs },
   speed: {

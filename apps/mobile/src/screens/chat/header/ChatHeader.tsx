@@ -73,6 +73,7 @@ const useStyles = createThemedStyles((colors) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
+    paddingEnd: spacing.xs,
     paddingVertical: spacing.xs,
   },
   texts: { flex: 1 },
