@@ -33,8 +33,10 @@ export function TwoPhonesPage(): ReactElement {
         <DevInbox />
         <Switch label="Dark mode" isOn={isDark} onChange={setIsDark} />
       </div>
-      <PhoneFrame name="a" title="Phone A" phone={firstPhone} onLoad={setFirstPhone} />
-      <PhoneFrame name="b" title="Phone B" phone={secondPhone} onLoad={setSecondPhone} />
+      <div className="phones">
+        <PhoneFrame name="a" title="Phone A" phone={firstPhone} onLoad={setFirstPhone} />
+        <PhoneFrame name="b" title="Phone B" phone={secondPhone} onLoad={setSecondPhone} />
+      </div>
     </main>
   );
 }

@@ -118,6 +118,13 @@ button {
   }
 }
 
+.phones {
+  display: flex;
+  flex-wrap: wrap;
+  justify-content: center;
+  gap: inherit;
+}
+
 .phone {
   iframe {
     display: block;
@@ -177,5 +184,27 @@ button {
     &:checked::before {
       translate: 14px;
     }
+  }
+}
+
+/* Keeps both phones beside the sidebar in a small laptop window. */
+@media (width < 1260px) {
+  main {
+    gap: 16px;
+    padding-inline: 12px;
+  }
+
+  .sidebar {
+    width: 240px;
+    margin-right: 0;
+  }
+
+  .phone iframe {
+    width: 340px;
+  }
+
+  .phone footer {
+    gap: 8px;
+    padding-inline: 0;
   }
 }
