@@ -131,5 +131,6 @@ test('album', async ({ couple: { alice, bob }, advanceClocks }) => {
   await alice.getByRole('tab', 'media.files').click();
   await alice.capture('album-files');
   await alice.getByRole('tab', 'media.album.links').click();
+  await expect(alice.page.getByRole('link')).toHaveCount(2);
   await alice.capture('album-links');
 });

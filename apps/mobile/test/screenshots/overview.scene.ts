@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '../../src/utils/time';
 import { expect, test } from '../support/browser';
-import { connectCall, startTrial } from '../support/browser/calls';
+import { placeCall, startTrial } from '../support/browser/calls';
 import {
   getMessage,
   markVerified,
@@ -18,7 +18,11 @@ test('the screens in the README', async ({ createPhone, advanceClocks }) => {
   await sam.capture('welcome');
 
   await sam.pairWith(robin);
-  await Promise.all([...phones.map(markVerified), startTrial(robin), simulateSpeech(robin)]);
+  await Promise.all([
+    ...phones.map(markVerified),
+    ...phones.map(startTrial),
+    simulateSpeech(robin),
+  ]);
   await sendFromLibrary(robin, [await renderPhoto(robin, 'sunset')], 'Wish you were here');
   await waitForTransfers(sam, 1);
   await openMessageSheet(sam, 'Wish you were here');
@@ -41,7 +45,9 @@ test('the screens in the README', async ({ createPhone, advanceClocks }) => {
   await sam.getButton('common.back').click();
   await sam.getButton('common.back').click();
 
-  await connectCall(sam, robin, 'voice');
+  await placeCall(sam, 'voice');
+  await robin.getButton('calls.answer').click();
+  await expect(sam.getText('calls.encryptedConnected')).toBeVisible();
   await advanceClocks(42 * MINUTE_MS);
   await sam.capture('call');
 });
