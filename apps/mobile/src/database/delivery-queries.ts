@@ -3,6 +3,8 @@ import type { MessageState } from './message';
 import type { MessageRow } from './message-reads';
 import type { Database } from './schema';
 
+export type ReadRow = Pick<MessageRow, 'envelopeId' | 'sentAt' | 'expireAt'>;
+
 /** Changes the state of the user's messages in `envelopeIds` that are in one of `fromStates`. */
 export function changeOwnStates(
   database: Database,
@@ -28,7 +30,7 @@ export function markMessagesRead(
   database: Database,
   ids: readonly string[],
   readAt: number,
-): Promise<Pick<MessageRow, 'envelopeId' | 'expireAt'>[]> {
+): Promise<ReadRow[]> {
   const deadline = sql`${readAt} + expiresAfterSec * 1000`;
   return database
     .updateTable('messages')
@@ -36,7 +38,7 @@ export function markMessagesRead(
     .where('id', 'in', ids)
     .where('readAt', 'is', null)
     .where('state', '!=', 'unsent')
-    .returning(['envelopeId', 'expireAt'])
+    .returning(['envelopeId', 'sentAt', 'expireAt'])
     .execute();
 }
 

@@ -63,12 +63,13 @@ async function acknowledgeRepeat(transaction: Transaction, repeat: NewMessageRow
   const { database, now } = transaction;
   const { id, envelopeId = null, sequenceNumber, sentAt, sortKey } = repeat;
   const stored = await findMessageRow(database, id);
-  if (!stored) return enqueueReadReceipts(transaction, [{ envelopeId, expireAt: now }], now);
+  if (!stored)
+    return enqueueReadReceipts(transaction, [{ envelopeId, sentAt, expireAt: now }], now);
   if (stored.fromMe) return;
 
   await updateMessage(database, id, { envelopeId, sequenceNumber, sentAt, sortKey });
   if (stored.readAt !== null) {
-    await enqueueReadReceipts(transaction, [{ ...stored, envelopeId }], stored.readAt);
+    await enqueueReadReceipts(transaction, [{ ...stored, envelopeId, sentAt }], stored.readAt);
   }
 }
 

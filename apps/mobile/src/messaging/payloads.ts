@@ -36,7 +36,7 @@ const payloadSchema = z.discriminatedUnion('type', [
     status: z.enum(['delivered', 'read', 'failed']),
     envelopeIds: z.array(z.string()),
     /** Each envelope's `sentAt`, for a sender that lost the server's acknowledgement. */
-    sentTimes: z.array(time).optional(),
+    sentTimes: z.array(time),
     occurredAt: time,
   }),
   z.object({ type: z.literal('typing'), createdAt: time }),

@@ -1,10 +1,11 @@
-import type { Envelope, Expiration } from '../api/types';
+import type { Envelope } from '../api/types';
 import {
   changeOwnStates,
   failUndeliveredMessages,
   markMessagesRead,
+  type ReadRow,
 } from '../database/delivery-queries';
-import type { MessageRow } from '../database/message-reads';
+import type { MessageState } from '../database/message';
 import { updateMessage } from '../database/message-writes';
 import { splitIntoChunks } from '../utils/arrays';
 import { DAY_MS, formatIsoTime } from '../utils/time';
@@ -38,20 +39,24 @@ export async function enqueueReceipts(
 /** The server cannot read a receipt, so each one tells it in the clear when to delete. */
 export async function enqueueReadReceipts(
   transaction: Transaction,
-  rows: readonly Pick<MessageRow, 'envelopeId' | 'expireAt'>[],
+  rows: readonly ReadRow[],
   readAt: number,
 ): Promise<void> {
-  const allExpirations = rows.flatMap(({ envelopeId, expireAt }): Expiration[] => {
-    const deleteAt = formatIsoTime(expireAt ?? readAt + READ_RETENTION_MS);
-    return envelopeId ? [{ envelopeId, deleteAt }] : [];
-  });
-  for (const expirations of splitIntoChunks(allExpirations, MAX_RECEIPT_ID_COUNT)) {
+  const envelopes = rows.flatMap(({ envelopeId, ...row }) =>
+    envelopeId ? { envelopeId, ...row } : [],
+  );
+  for (const chunk of splitIntoChunks(envelopes, MAX_RECEIPT_ID_COUNT)) {
     const payload: Receipt = {
       type: 'receipt',
       status: 'read',
-      envelopeIds: expirations.map(({ envelopeId }) => envelopeId),
+      envelopeIds: chunk.map(({ envelopeId }) => envelopeId),
+      sentTimes: chunk.map(({ sentAt }) => formatIsoTime(sentAt)),
       occurredAt: formatIsoTime(readAt),
     };
+    const expirations = chunk.map(({ envelopeId, expireAt }) => ({
+      envelopeId,
+      deleteAt: formatIsoTime(expireAt ?? readAt + READ_RETENTION_MS),
+    }));
     await enqueueItem(transaction, { type: 'payload', payload, expirations });
   }
 }
@@ -67,33 +72,27 @@ export async function readMessages(
 }
 
 /** A receipt can overtake the server's acknowledgement, so it also settles a queued message. */
-async function applyDelivery(transaction: Transaction, receipt: Receipt): Promise<void> {
-  const { database, accountId: senderId } = transaction;
+export async function applyReceipt(transaction: Transaction, receipt: Receipt): Promise<void> {
+  const { database, now, accountId: senderId } = transaction;
   const { envelopeIds, sentTimes, status } = receipt;
-  const rows = await changeOwnStates(database, envelopeIds, ['queued', 'sent', 'failed'], status);
-  const sentTimeById = new Map(envelopeIds.map((id, index) => [id, sentTimes?.[index]]));
+  const fromStates: MessageState[] = ['queued', 'sent', 'failed'];
+  if (status === 'read') fromStates.push('delivered');
+  const rows = await changeOwnStates(database, envelopeIds, fromStates, status);
 
-  for (const { id, envelopeId, sequenceNumber, ...stored } of rows) {
+  const sentTimeById = new Map(envelopeIds.map((id, index) => [id, sentTimes[index]]));
+  for (const { id, envelopeId, sequenceNumber, sortKey } of rows) {
     const sentAt = envelopeId && sentTimeById.get(envelopeId);
     if (!sentAt || sequenceNumber === null) continue;
     const position = getEnvelopePosition({ sentAt, senderId, sequenceNumber });
-    if (position.sortKey !== stored.sortKey) await updateMessage(database, id, position);
+    if (position.sortKey !== sortKey) await updateMessage(database, id, position);
   }
 
-  // Delivery is ordered, so an earlier message with no receipt never arrived.
-  const value = Math.max(0, ...rows.map((row) => row.sequenceNumber ?? 0));
-  await failUndeliveredMessages(database, { column: 'sequenceNumber', value });
-}
-
-async function applyRead({ database, now }: Transaction, receipt: Receipt): Promise<void> {
-  const unreadStates = ['queued', 'sent', 'failed', 'delivered'] as const;
-  const rows = await changeOwnStates(database, receipt.envelopeIds, unreadStates, 'read');
-  const ids = rows.map((row) => row.id);
-  await markMessagesRead(database, ids, Math.min(Date.parse(receipt.occurredAt), now));
-}
-
-export function applyReceipt(transaction: Transaction, receipt: Receipt): Promise<void> {
-  return receipt.status === 'read'
-    ? applyRead(transaction, receipt)
-    : applyDelivery(transaction, receipt);
+  if (status === 'read') {
+    const ids = rows.map((row) => row.id);
+    await markMessagesRead(database, ids, Math.min(Date.parse(receipt.occurredAt), now));
+  } else {
+    // Delivery is ordered, so an earlier message with no receipt never arrived.
+    const value = Math.max(0, ...rows.map((row) => row.sequenceNumber ?? 0));
+    await failUndeliveredMessages(database, { column: 'sequenceNumber', value });
+  }
 }
