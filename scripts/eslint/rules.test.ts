@@ -13,7 +13,7 @@ test.each([
   ['screens/Example.tsx', "import '../../dev/test-logins';", 'import-x/no-restricted-paths'],
   ['screens/Example.tsx', "import '../native/clock';", 'import-x/no-restricted-paths'],
   ['messaging/example.ts', "import '../components';", 'import-x/no-restricted-paths'],
-  ['api/example.ts', "import '../messaging/outbox';", 'import-x/no-restricted-paths'],
+  ['api/example.ts', "import '../messaging/conversation';", 'import-x/no-restricted-paths'],
   ['messaging/example.ts', "export { View } from 'react-native';", 'no-restricted-imports'],
   ['screens/Example.tsx', "import 'react-native-keychain';", 'no-restricted-imports'],
   ['screens/Example.tsx', "export { Alert } from 'react-native';", 'no-restricted-imports'],

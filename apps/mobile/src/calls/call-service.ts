@@ -2,7 +2,7 @@ import { v4 as generateUuid } from 'uuid';
 import { createStore } from 'zustand/vanilla';
 import { hasErrorCode } from '../api/api-error';
 import type { HttpClient } from '../api/http-client';
-import type { Receiver } from '../messaging/receiver';
+import type { Receiver } from '../messaging/receiving/receiver';
 import type { CallKind, CallUiEvent } from '../platform/call-ui';
 import type { SubscriptionService } from '../subscription/subscription-service';
 import { logError } from '../utils/errors';

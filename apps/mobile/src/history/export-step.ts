@@ -4,7 +4,7 @@ import { type BlobReference, encryptBlob } from '../attachments/blob-encryption'
 import { createMemorySource } from '../attachments/byte-source';
 import { hasTransferableFile, listTransferableRows } from '../database/history-queries';
 import { findAttachmentDescriptor } from '../database/message-reads';
-import { enqueuePayload } from '../messaging/outbox';
+import { enqueuePayload } from '../messaging/sending/outbox';
 import type { HistoryContext } from './history-context';
 import { encodeEntries } from './history-entries';
 import type { HistoryPull } from './history-payloads';

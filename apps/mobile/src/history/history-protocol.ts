@@ -1,7 +1,7 @@
 import { v4 as generateUuid } from 'uuid';
 import { QUEUED_SORT_PREFIX } from '../database/sort-key';
-import { enqueuePayload } from '../messaging/outbox';
-import { repeatEditsAndReactions } from '../messaging/own-updates';
+import { enqueuePayload } from '../messaging/sending/outbox';
+import { repeatEditsAndReactions } from '../messaging/sending/own-updates';
 import type { PayloadOf } from '../messaging/payloads';
 import type { Transaction } from '../messaging/transaction';
 import type { EndReason, HistoryPayload, HistoryPull } from './history-payloads';

@@ -1,7 +1,7 @@
 import { v4 as generateUuid } from 'uuid';
 import { type HistorySize, measureHistory } from '../database/history-queries';
 import type { Conversation } from '../messaging/conversation';
-import { enqueuePayload } from '../messaging/outbox';
+import { enqueuePayload } from '../messaging/sending/outbox';
 import { observeStore, stopAll, type Unsubscribe } from '../utils/store';
 import { runExportStep } from './export-step';
 import type { HistoryContext } from './history-context';

@@ -1,7 +1,7 @@
 import type { Chain, KemKeyPair } from '@twonook/crypto';
 import type { Cursor, DeviceKey, Pair } from '../api/types';
 import type { HistoryState } from '../history/history-state';
-import type { ClockSnapshot } from './server-clock';
+import type { ClockSnapshot } from './time/server-clock';
 
 export interface SharedProfile {
   name: string | null;

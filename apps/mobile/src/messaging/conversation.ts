@@ -13,9 +13,9 @@ import { StoppedError } from '../utils/errors';
 import { EventChannel } from '../utils/event-channel';
 import { Mutex } from '../utils/mutex';
 import { type ConversationRecord, createConversationRecord } from './conversation-record';
-import { applyOwnKeyChange } from './key-change';
+import { applyOwnKeyChange } from './keys/key-change';
 import { assertValidPartnerKey } from './pair-updates';
-import { areSnapshotsEquivalent, ServerClock } from './server-clock';
+import { areSnapshotsEquivalent, ServerClock } from './time/server-clock';
 import { Transaction } from './transaction';
 
 export interface ConversationContext {

@@ -8,8 +8,8 @@ import { observeStore, type Unsubscribe } from '../utils/store';
 import { SECOND_MS } from '../utils/time';
 import { Timer } from '../utils/timer';
 import type { Conversation } from './conversation';
-import { Receiver } from './receiver';
-import { Sender } from './sender';
+import { Receiver } from './receiving/receiver';
+import { Sender } from './sending/sender';
 
 /** The server's pub/sub can drop an event, so a connected phone also polls. */
 const SYNC_INTERVAL_MS = 30 * SECOND_MS;

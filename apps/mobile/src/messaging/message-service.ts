@@ -14,9 +14,9 @@ import { buildQueuedSortKey } from '../database/sort-key';
 import type { Conversation } from './conversation';
 import { countExcessCharacters, MAX_BODY_LENGTH } from './message-rules';
 import { editOwnMessage, setOwnReaction } from './message-updates';
-import { deleteRows, enqueueItem, failRows, listMessageRows } from './outbox';
+import { deleteRows, enqueueItem, failRows, listMessageRows } from './sending/outbox';
 import { readMessages } from './receipts';
-import { changeTimer } from './timer-setting';
+import { changeTimer } from './time/timer-setting';
 import type { Transaction } from './transaction';
 import { requestUnsend } from './unsend';
 

@@ -1,7 +1,7 @@
 import { findMessageRow } from '../database/message-reads';
 import { updateMessage } from '../database/message-writes';
 import { canEditMessage, hasContent } from './message-rules';
-import { enqueueItem } from './outbox';
+import { enqueueItem } from './sending/outbox';
 import type { PayloadOf } from './payloads';
 import type { Transaction } from './transaction';
 

@@ -1,8 +1,8 @@
 import { verifyIdentity } from '@twonook/crypto';
 import type { DeviceKey, Pair } from '../api/types';
 import { INITIAL_CHAIN_STATE } from './conversation-record';
-import { abandonPendingReceipts, applyReportedPartnerKey, isSameKey } from './key-change';
-import { failRows, listAllRows } from './outbox';
+import { abandonPendingReceipts, applyReportedPartnerKey, isSameKey } from './keys/key-change';
+import { failRows, listAllRows } from './sending/outbox';
 import type { Transaction } from './transaction';
 
 export function assertValidPartnerKey(accountId: string, key: DeviceKey): void {

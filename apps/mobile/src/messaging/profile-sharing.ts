@@ -4,7 +4,7 @@ import type { Platform } from '../platform';
 import { RetryingTask } from '../utils/retrying-task';
 import { observeStore, type ReadonlyStore, type Stoppable } from '../utils/store';
 import type { Conversation } from './conversation';
-import { enqueuePayload } from './outbox';
+import { enqueuePayload } from './sending/outbox';
 
 /** Queues the user's profile whenever it differs from what the partner was last sent. */
 export function startProfileSharing(

@@ -10,7 +10,7 @@ import { updateMessage } from '../database/message-writes';
 import { splitIntoChunks } from '../utils/arrays';
 import { DAY_MS, formatIsoTime } from '../utils/time';
 import { getEnvelopePosition } from './envelope-position';
-import { enqueueItem, enqueuePayload } from './outbox';
+import { enqueueItem, enqueuePayload } from './sending/outbox';
 import type { PayloadOf } from './payloads';
 import type { Transaction } from './transaction';
 

@@ -6,8 +6,8 @@ import {
   updateMessage,
 } from '../database/message-writes';
 import { getEnvelopePosition } from './envelope-position';
-import { deleteRows, enqueueItem, listAllRows } from './outbox';
-import { recordOwnUpdate } from './own-updates';
+import { deleteRows, enqueueItem, listAllRows } from './sending/outbox';
+import { recordOwnUpdate } from './sending/own-updates';
 import type { PayloadOf } from './payloads';
 import type { Transaction } from './transaction';
 

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { PAGE_SIZE } from '../../src/messaging/timeline-window';
+import { PAGE_SIZE } from '../../src/messaging/timeline/timeline-window';
 import { expect, test, type TestPhone } from '../support/browser';
 import { getComposer, getMessage, seedMessages, sendFromComposer } from '../support/browser/chat';
 

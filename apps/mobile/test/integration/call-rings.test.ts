@@ -1,5 +1,5 @@
 import { expect, vi } from 'vitest';
-import { enqueuePayload } from '../../src/messaging/outbox';
+import { enqueuePayload } from '../../src/messaging/sending/outbox';
 import { type TestClient, waitForState } from '../support';
 import {
   getCallOutcomes,

@@ -1,5 +1,5 @@
 import { describe, expect, vi } from 'vitest';
-import { enqueuePayload } from '../../src/messaging/outbox';
+import { enqueuePayload } from '../../src/messaging/sending/outbox';
 import { KIND_BY_PAYLOAD_TYPE } from '../../src/messaging/payloads';
 import { DAY_MS, SECOND_MS } from '../../src/utils/time';
 import { test, waitForState } from '../support';

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { decryptEnvelope, deriveSessionKey, generateIdentity } from '@twonook/crypto';
 import { describe, expect } from 'vitest';
-import { buildEnvelope } from '../../src/messaging/outbox-encryption';
+import { buildEnvelope } from '../../src/messaging/sending/outbox-encryption';
 import { DAY_MS, HOUR_MS } from '../../src/utils/time';
 import { waitForState } from '../support';
 import { test } from '../support/dishonest-server-fixtures';

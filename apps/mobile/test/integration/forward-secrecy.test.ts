@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { advanceChain, decryptEnvelope, startReceivingChain } from '@twonook/crypto';
 import { describe, expect } from 'vitest';
-import { RENEWAL_INTERVAL_MS } from '../../src/messaging/key-chains';
-import { buildEnvelope } from '../../src/messaging/outbox-encryption';
+import { RENEWAL_INTERVAL_MS } from '../../src/messaging/keys/key-chains';
+import { buildEnvelope } from '../../src/messaging/sending/outbox-encryption';
 import { DAY_MS, HOUR_MS, SECOND_MS } from '../../src/utils/time';
 import { waitForState } from '../support';
 import { test } from '../support/dishonest-server-fixtures';

@@ -1,7 +1,7 @@
 import { appendFileSync } from 'node:fs';
 import { describe, expect, vi } from 'vitest';
 import { hasContent } from '../../src/messaging/message-rules';
-import { enqueuePayload } from '../../src/messaging/outbox';
+import { enqueuePayload } from '../../src/messaging/sending/outbox';
 import { DAY_MS } from '../../src/utils/time';
 import { test, waitForState } from '../support';
 import { readAttachment, sendFile, waitForAttachment } from '../support/media/attachment-actions';

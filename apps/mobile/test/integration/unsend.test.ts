@@ -1,5 +1,5 @@
 import { expect, vi } from 'vitest';
-import { enqueuePayload } from '../../src/messaging/outbox';
+import { enqueuePayload } from '../../src/messaging/sending/outbox';
 import { MINUTE_MS } from '../../src/utils/time';
 import { test } from '../support';
 import {

@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { vi } from 'vitest';
 import type { Message } from '../../src/database/message';
 import { hasContent } from '../../src/messaging/message-rules';
-import { TIMER_CHOICES_SEC } from '../../src/messaging/timer-setting';
+import { TIMER_CHOICES_SEC } from '../../src/messaging/time/timer-setting';
 import { DAY_MS, MINUTE_MS } from '../../src/utils/time';
 import { acceptNewKey, getRecord, replaceKey, waitUntilSettled } from './messaging-steps';
 import type { TestClient } from './test-client';

@@ -2,7 +2,7 @@ import { vi } from 'vitest';
 import { waitForChat } from '../../dev/test-logins';
 import { waitForState } from '../../dev/wait-for-state';
 import type { ConversationRecord } from '../../src/messaging/conversation-record';
-import { listAllRows } from '../../src/messaging/outbox';
+import { listAllRows } from '../../src/messaging/sending/outbox';
 import type { TestClient } from './test-client';
 import type { TestEnvironment } from './test-environment';
 

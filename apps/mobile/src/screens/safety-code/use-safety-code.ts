@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import type { DeviceKey } from '../../api/types';
 import { useChat, useConversation } from '../../hooks';
-import { getDisplayedPartnerKey } from '../../messaging/verification-service';
+import { getDisplayedPartnerKey } from '../../messaging/keys/verification-service';
 
 /** The safety code on screen, with the key that it was computed from. */
 export function useSafetyCode(): { partnerKey: DeviceKey; safetyCode: string[] } {

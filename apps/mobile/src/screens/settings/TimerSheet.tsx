@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChoiceSheet, showErrorToast, type SheetProps } from '../../components';
 import { useAsyncAction, useChat, useConversation, useFormatters } from '../../hooks';
-import { TIMER_CHOICES_SEC } from '../../messaging/timer-setting';
+import { TIMER_CHOICES_SEC } from '../../messaging/time/timer-setting';
 import { SECOND_MS } from '../../utils/time';
 
 /** Returns a function that names a timer, such as "Off" or "1 day". */

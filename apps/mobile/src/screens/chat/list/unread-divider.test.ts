@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import type { TimelineState } from '../../../messaging/timeline';
+import type { TimelineState } from '../../../messaging/timeline/timeline';
 import { HOUR_MS } from '../../../utils/time';
 import { needsUnreadDivider } from './unread-divider';
 

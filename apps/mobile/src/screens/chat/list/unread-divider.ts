@@ -1,4 +1,4 @@
-import type { TimelineState } from '../../../messaging/timeline';
+import type { TimelineState } from '../../../messaging/timeline/timeline';
 import { SECOND_MS } from '../../../utils/time';
 
 const MAX_LIVE_AGE_MS = 10 * SECOND_MS;

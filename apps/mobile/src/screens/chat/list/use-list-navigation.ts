@@ -5,7 +5,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 import { showErrorToast } from '../../../components';
 import { useChat, useServices } from '../../../hooks';
-import type { TimelineState } from '../../../messaging/timeline';
+import type { TimelineState } from '../../../messaging/timeline/timeline';
 import { logRejection } from '../../../utils/errors';
 
 const HIGHLIGHT_DURATION_MS = 2000;

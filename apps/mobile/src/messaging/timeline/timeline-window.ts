@@ -1,6 +1,6 @@
-import type { Database } from '../database/schema';
-import { END_SORT_KEY } from '../database/sort-key';
-import { listPositions, type MessagePosition } from '../database/timeline-queries';
+import type { Database } from '../../database/schema';
+import { END_SORT_KEY } from '../../database/sort-key';
+import { listPositions, type MessagePosition } from '../../database/timeline-queries';
 
 export const PAGE_SIZE = 50;
 export const MAX_WINDOW_SIZE = 6 * PAGE_SIZE;

@@ -1,16 +1,16 @@
-import type { Envelope } from '../api/types';
-import type { AttachmentDescriptor } from '../database/attachment';
-import { findKnownMessageIds, findMessageRow } from '../database/message-reads';
+import type { Envelope } from '../../api/types';
+import type { AttachmentDescriptor } from '../../database/attachment';
+import { findKnownMessageIds, findMessageRow } from '../../database/message-reads';
 import {
   insertAttachment,
   insertMessages,
   type NewMessageRow,
   updateMessage,
-} from '../database/message-writes';
-import { getEnvelopePosition } from './envelope-position';
-import { isMessagePayload, messageHeaderSchema, parsePayload } from './payloads';
-import { enqueueReadReceipts, enqueueReceipts } from './receipts';
-import type { Transaction } from './transaction';
+} from '../../database/message-writes';
+import { getEnvelopePosition } from '../envelope-position';
+import { isMessagePayload, messageHeaderSchema, parsePayload } from '../payloads';
+import { enqueueReadReceipts, enqueueReceipts } from '../receipts';
+import type { Transaction } from '../transaction';
 
 export interface IncomingMessage {
   envelope: Envelope;

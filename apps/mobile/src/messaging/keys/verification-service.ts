@@ -1,8 +1,8 @@
 import { computeSafetyCode } from '@twonook/crypto';
-import type { DeviceKey } from '../api/types';
-import { endTransfer } from '../history/history-protocol';
-import type { Conversation } from './conversation';
-import type { ConversationRecord } from './conversation-record';
+import type { DeviceKey } from '../../api/types';
+import { endTransfer } from '../../history/history-protocol';
+import type { Conversation } from '../conversation';
+import type { ConversationRecord } from '../conversation-record';
 import { acceptPartnerKey, isSameKey } from './key-change';
 
 /** The key whose safety code the user sees: the pending one while there is one. */

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { DAY_MS } from '../utils/time';
+import { DAY_MS } from '../../utils/time';
 import { areSnapshotsEquivalent, ServerClock } from './server-clock';
 
 const START_TIME = Date.UTC(2027, 0, 8);

@@ -1,7 +1,7 @@
-import { shiftDeadlines } from '../database/expiry-queries';
-import { updateMessage } from '../database/message-writes';
-import { buildLocalSortKey, QUEUED_SORT_PREFIX } from '../database/sort-key';
-import type { Transaction } from './transaction';
+import { shiftDeadlines } from '../../database/expiry-queries';
+import { updateMessage } from '../../database/message-writes';
+import { buildLocalSortKey, QUEUED_SORT_PREFIX } from '../../database/sort-key';
+import type { Transaction } from '../transaction';
 
 /**
  * Corrects what was stamped while the time estimate ran `stepMs` ahead of `serverTime`. Deadlines

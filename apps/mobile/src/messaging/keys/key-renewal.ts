@@ -1,8 +1,8 @@
 import { generateKemKeyPair } from '@twonook/crypto';
-import type { Clock } from '../platform/clock';
-import { RetryingTask } from '../utils/retrying-task';
-import { observeStore, type Stoppable } from '../utils/store';
-import type { Conversation } from './conversation';
+import type { Clock } from '../../platform/clock';
+import { RetryingTask } from '../../utils/retrying-task';
+import { observeStore, type Stoppable } from '../../utils/store';
+import type { Conversation } from '../conversation';
 import { offerNewKey } from './key-chains';
 
 /** Generates each requested key pair outside any transaction, when the user is not interacting. */

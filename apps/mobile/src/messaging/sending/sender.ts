@@ -1,16 +1,16 @@
-import { ApiError, hasErrorCode, isSessionError } from '../api/api-error';
-import type { SocketClient } from '../api/socket-client';
-import type { Schemas } from '../api/types';
-import { findMessageRow } from '../database/message-reads';
-import { eraseMessageContent, updateMessage } from '../database/message-writes';
-import { QUEUED_SORT_PREFIX } from '../database/sort-key';
-import { EventChannel } from '../utils/event-channel';
-import type { Conversation } from './conversation';
-import { getEnvelopePosition } from './envelope-position';
+import { ApiError, hasErrorCode, isSessionError } from '../../api/api-error';
+import type { SocketClient } from '../../api/socket-client';
+import type { Schemas } from '../../api/types';
+import { findMessageRow } from '../../database/message-reads';
+import { eraseMessageContent, updateMessage } from '../../database/message-writes';
+import { QUEUED_SORT_PREFIX } from '../../database/sort-key';
+import { EventChannel } from '../../utils/event-channel';
+import type { Conversation } from '../conversation';
+import { getEnvelopePosition } from '../envelope-position';
 import { deleteRows, type EncryptedRow, failRows } from './outbox';
 import { prepareBatch } from './outbox-encryption';
 import { recordOwnUpdate } from './own-updates';
-import type { Transaction } from './transaction';
+import type { Transaction } from '../transaction';
 
 /** Whether the refusal is about the connection or the pair, and not about the envelope. */
 function isRetryable(error: ApiError): boolean {

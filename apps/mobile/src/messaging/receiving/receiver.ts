@@ -1,15 +1,15 @@
-import { ApiError } from '../api/api-error';
-import type { SocketClient } from '../api/socket-client';
-import type { Cursor, Envelope, Schemas } from '../api/types';
-import { failUndeliveredMessages } from '../database/delivery-queries';
-import { deleteExpiredMessages } from '../database/expiry-queries';
-import { EventChannel } from '../utils/event-channel';
+import { ApiError } from '../../api/api-error';
+import type { SocketClient } from '../../api/socket-client';
+import type { Cursor, Envelope, Schemas } from '../../api/types';
+import { failUndeliveredMessages } from '../../database/delivery-queries';
+import { deleteExpiredMessages } from '../../database/expiry-queries';
+import { EventChannel } from '../../utils/event-channel';
 import { applyEnvelopes, type CallSignal, type PageOutcome } from './apply-envelopes';
-import { correctClockStep } from './clock-correction';
-import type { Conversation } from './conversation';
-import { getCursor, isAfterCursor, isContiguous } from './envelope-position';
-import { SERVER_RETENTION_MS } from './message-rules';
-import type { Transaction } from './transaction';
+import { correctClockStep } from '../time/clock-correction';
+import type { Conversation } from '../conversation';
+import { getCursor, isAfterCursor, isContiguous } from '../envelope-position';
+import { SERVER_RETENTION_MS } from '../message-rules';
+import type { Transaction } from '../transaction';
 
 /** Fetches the partner's stored envelopes and applies them. */
 export class Receiver {

@@ -1,16 +1,16 @@
 import { v4 as generateUuid } from 'uuid';
-import type { DeviceKey } from '../api/types';
-import { failUndeliveredMessages } from '../database/delivery-queries';
-import { startOwnTimers } from '../database/expiry-queries';
-import { cancelTransfers } from '../history/history-protocol';
-import { INITIAL_CHAIN_STATE } from './conversation-record';
-import { SERVER_RETENTION_MS } from './message-rules';
-import { deleteRows, discardTransmissions, listAllRows, type OutboxRow } from './outbox';
-import { repeatOwnUpdates } from './own-updates';
-import type { Payload } from './payloads';
-import { insertSystemLine } from './system-lines';
-import type { Transaction } from './transaction';
-import { completePendingUnsends } from './unsend';
+import type { DeviceKey } from '../../api/types';
+import { failUndeliveredMessages } from '../../database/delivery-queries';
+import { startOwnTimers } from '../../database/expiry-queries';
+import { cancelTransfers } from '../../history/history-protocol';
+import { INITIAL_CHAIN_STATE } from '../conversation-record';
+import { SERVER_RETENTION_MS } from '../message-rules';
+import { deleteRows, discardTransmissions, listAllRows, type OutboxRow } from '../sending/outbox';
+import { repeatOwnUpdates } from '../sending/own-updates';
+import type { Payload } from '../payloads';
+import { insertSystemLine } from '../system-lines';
+import type { Transaction } from '../transaction';
+import { completePendingUnsends } from '../unsend';
 
 const KEY_BOUND_PAYLOAD_TYPES: readonly Payload['type'][] = [
   'keyOffer',

@@ -1,6 +1,6 @@
-import type { Envelope } from '../api/types';
-import { applyHistoryPayload } from '../history/history-protocol';
-import { getCursor, isAfterCursor } from './envelope-position';
+import type { Envelope } from '../../api/types';
+import { applyHistoryPayload } from '../../history/history-protocol';
+import { getCursor, isAfterCursor } from '../envelope-position';
 import {
   type IncomingMessage,
   parseMessage,
@@ -13,13 +13,13 @@ import {
   openEnvelope,
   recoverFromLostAccept,
   renewOfferIfDue,
-} from './key-chains';
-import { applyEdit, applyReaction } from './message-updates';
-import { isMessagePayload, type MessagePayload, parsePayload, type Payload } from './payloads';
-import { applyReceipt } from './receipts';
-import { applyTimerChange } from './timer-setting';
-import type { Transaction } from './transaction';
-import { applyUnsend, applyUnsentMessages } from './unsend';
+} from '../keys/key-chains';
+import { applyEdit, applyReaction } from '../message-updates';
+import { isMessagePayload, type MessagePayload, parsePayload, type Payload } from '../payloads';
+import { applyReceipt } from '../receipts';
+import { applyTimerChange } from '../time/timer-setting';
+import type { Transaction } from '../transaction';
+import { applyUnsend, applyUnsentMessages } from '../unsend';
 
 export interface CallSignal {
   callId: string;

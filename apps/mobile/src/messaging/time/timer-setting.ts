@@ -1,13 +1,13 @@
 import { v4 as generateUuid } from 'uuid';
-import type { Envelope } from '../api/types';
-import { deleteMessage } from '../database/message-writes';
-import { buildQueuedSortKey } from '../database/sort-key';
-import type { TimerSetting } from './conversation-record';
-import { getEnvelopePosition } from './envelope-position';
-import { enqueueItem } from './outbox';
-import type { PayloadOf } from './payloads';
-import { insertSystemLine } from './system-lines';
-import type { Transaction } from './transaction';
+import type { Envelope } from '../../api/types';
+import { deleteMessage } from '../../database/message-writes';
+import { buildQueuedSortKey } from '../../database/sort-key';
+import type { TimerSetting } from '../conversation-record';
+import { getEnvelopePosition } from '../envelope-position';
+import { enqueueItem } from '../sending/outbox';
+import type { PayloadOf } from '../payloads';
+import { insertSystemLine } from '../system-lines';
+import type { Transaction } from '../transaction';
 
 /** Off, 30 seconds, 5 minutes, 1 hour, 8 hours, 1 day and 1 week. */
 export const TIMER_CHOICES_SEC = [0, 30, 300, 3600, 28_800, 86_400, 604_800] as const;

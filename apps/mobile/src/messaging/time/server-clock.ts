@@ -1,5 +1,5 @@
-import type { Clock } from '../platform/clock';
-import { SECOND_MS } from '../utils/time';
+import type { Clock } from '../../platform/clock';
+import { SECOND_MS } from '../../utils/time';
 
 /** A smaller lag behind the monotonic clock is jitter, not a clock that was set back. */
 const TOLERANCE_MS = SECOND_MS;

@@ -1,9 +1,9 @@
-import type { Message } from '../database/message';
-import type { Platform } from '../platform';
-import { RetryingTask } from '../utils/retrying-task';
-import type { ReadonlyStore, Unsubscribe } from '../utils/store';
-import type { Conversation } from './conversation';
-import { readMessages } from './receipts';
+import type { Message } from '../../database/message';
+import type { Platform } from '../../platform';
+import { RetryingTask } from '../../utils/retrying-task';
+import type { ReadonlyStore, Unsubscribe } from '../../utils/store';
+import type { Conversation } from '../conversation';
+import { readMessages } from '../receipts';
 import type { Timeline } from './timeline';
 
 function isUnreadAndAvailable({ fromMe, state, attachment }: Message): boolean {

@@ -1,14 +1,14 @@
-import type { Expiration } from '../api/types';
+import type { Expiration } from '../../api/types';
 import {
   findAttachmentDescriptor,
   findMessageRow,
   type MessageRow,
-} from '../database/message-reads';
-import type { Database } from '../database/schema';
-import { formatIsoTime } from '../utils/time';
-import { isAttachmentType } from './message-rules';
+} from '../../database/message-reads';
+import type { Database } from '../../database/schema';
+import { formatIsoTime } from '../../utils/time';
+import { isAttachmentType } from '../message-rules';
 import type { OutboxItem } from './outbox';
-import type { Payload } from './payloads';
+import type { Payload } from '../payloads';
 
 /** A payload, with the fields that accompany it in the clear. */
 export interface OutgoingContent {

@@ -8,13 +8,13 @@ import {
   startReceivingChain,
   startSendingChain,
 } from '@twonook/crypto';
-import type { Envelope, EnvelopeKind } from '../api/types';
-import { logError } from '../utils/errors';
-import { MINUTE_MS } from '../utils/time';
-import { enqueueItem, enqueuePayload } from './outbox';
-import { repeatOwnUpdates } from './own-updates';
-import type { PayloadOf } from './payloads';
-import type { Transaction } from './transaction';
+import type { Envelope, EnvelopeKind } from '../../api/types';
+import { logError } from '../../utils/errors';
+import { MINUTE_MS } from '../../utils/time';
+import { enqueueItem, enqueuePayload } from '../sending/outbox';
+import { repeatOwnUpdates } from '../sending/own-updates';
+import type { PayloadOf } from '../payloads';
+import type { Transaction } from '../transaction';
 
 export const RENEWAL_INTERVAL_MS = 10 * MINUTE_MS;
 

@@ -1,11 +1,11 @@
-import { deleteExpiredMessages, findNextExpireAt } from '../database/expiry-queries';
-import type { Platform } from '../platform';
-import { RetryingTask } from '../utils/retrying-task';
-import type { Stoppable } from '../utils/store';
-import { MINUTE_MS } from '../utils/time';
-import { Timer } from '../utils/timer';
-import type { Conversation } from './conversation';
-import type { Receiver } from './receiver';
+import { deleteExpiredMessages, findNextExpireAt } from '../../database/expiry-queries';
+import type { Platform } from '../../platform';
+import { RetryingTask } from '../../utils/retrying-task';
+import type { Stoppable } from '../../utils/store';
+import { MINUTE_MS } from '../../utils/time';
+import { Timer } from '../../utils/timer';
+import type { Conversation } from '../conversation';
+import type { Receiver } from '../receiving/receiver';
 
 /** A clock can jump, and a very long delay overflows, so a distant deadline is checked again. */
 const MAX_TIMER_DELAY_MS = MINUTE_MS;

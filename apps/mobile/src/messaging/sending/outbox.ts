@@ -1,9 +1,9 @@
-import type { Expiration, OutgoingEnvelope } from '../api/types';
-import { updateMessage } from '../database/message-writes';
-import type { Database } from '../database/schema';
-import { buildSortKey } from '../database/sort-key';
-import type { Payload, PayloadOf } from './payloads';
-import type { Transaction } from './transaction';
+import type { Expiration, OutgoingEnvelope } from '../../api/types';
+import { updateMessage } from '../../database/message-writes';
+import type { Database } from '../../database/schema';
+import { buildSortKey } from '../../database/sort-key';
+import type { Payload, PayloadOf } from '../payloads';
+import type { Transaction } from '../transaction';
 
 /**
  * What to send. An item names its message and is turned into a payload when it is encrypted, so

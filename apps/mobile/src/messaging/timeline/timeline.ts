@@ -1,12 +1,12 @@
 import { createStore } from 'zustand/vanilla';
-import type { Message } from '../database/message';
-import { findMessageRow, loadMessages } from '../database/message-reads';
-import type { Database } from '../database/schema';
-import { summarizeUnread } from '../database/timeline-queries';
-import type { Clock } from '../platform/clock';
-import { RetryingTask } from '../utils/retrying-task';
-import { observeStore, type Unsubscribe } from '../utils/store';
-import type { Conversation } from './conversation';
+import type { Message } from '../../database/message';
+import { findMessageRow, loadMessages } from '../../database/message-reads';
+import type { Database } from '../../database/schema';
+import { summarizeUnread } from '../../database/timeline-queries';
+import type { Clock } from '../../platform/clock';
+import { RetryingTask } from '../../utils/retrying-task';
+import { observeStore, type Unsubscribe } from '../../utils/store';
+import type { Conversation } from '../conversation';
 import {
   loadLatestWindow,
   loadWindow,
