@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import type { Conversation } from '../messaging/conversation';
+import type { Receiver } from '../messaging/receiving/receiver';
 import { enqueuePayload } from '../messaging/sending/outbox';
 import { prepareBatch } from '../messaging/sending/outbox-encryption';
-import type { Receiver } from '../messaging/receiving/receiver';
 import type { Clock } from '../platform/clock';
 import { logError } from '../utils/errors';
 import { RetryingTask } from '../utils/retrying-task';

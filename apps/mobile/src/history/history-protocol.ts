@@ -1,8 +1,8 @@
 import { v4 as generateUuid } from 'uuid';
 import { QUEUED_SORT_PREFIX } from '../database/sort-key';
+import type { PayloadOf } from '../messaging/payloads';
 import { enqueuePayload } from '../messaging/sending/outbox';
 import { repeatEditsAndReactions } from '../messaging/sending/own-updates';
-import type { PayloadOf } from '../messaging/payloads';
 import type { Transaction } from '../messaging/transaction';
 import type { EndReason, HistoryPayload, HistoryPull } from './history-payloads';
 import { getOpenTransferId, type RunningImport } from './history-state';

@@ -1,8 +1,8 @@
 import { findMessageRow } from '../database/message-reads';
 import { updateMessage } from '../database/message-writes';
 import { canEditMessage, hasContent } from './message-rules';
-import { enqueueItem } from './sending/outbox';
 import type { PayloadOf } from './payloads';
+import { enqueueItem } from './sending/outbox';
 import type { Transaction } from './transaction';
 
 /** Returns false when the message can no longer be edited. */

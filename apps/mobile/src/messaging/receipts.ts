@@ -10,8 +10,8 @@ import { updateMessage } from '../database/message-writes';
 import { splitIntoChunks } from '../utils/arrays';
 import { DAY_MS, formatIsoTime } from '../utils/time';
 import { getEnvelopePosition } from './envelope-position';
-import { enqueueItem, enqueuePayload } from './sending/outbox';
 import type { PayloadOf } from './payloads';
+import { enqueueItem, enqueuePayload } from './sending/outbox';
 import type { Transaction } from './transaction';
 
 const MAX_RECEIPT_ID_COUNT = 500;

@@ -8,9 +8,9 @@ import type { Unsubscribe } from '../utils/store';
 import { formatIsoTime, SECOND_MS } from '../utils/time';
 import { Timer } from '../utils/timer';
 import type { Conversation } from './conversation';
-import { buildEnvelope } from './sending/outbox-encryption';
 import { parsePayload } from './payloads';
 import type { Receiver } from './receiving/receiver';
+import { buildEnvelope } from './sending/outbox-encryption';
 
 const SIGNAL_INTERVAL_MS = 3 * SECOND_MS;
 const IDLE_TIMEOUT_MS = 5 * SECOND_MS;

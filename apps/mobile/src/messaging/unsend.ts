@@ -6,9 +6,9 @@ import {
   updateMessage,
 } from '../database/message-writes';
 import { getEnvelopePosition } from './envelope-position';
+import type { PayloadOf } from './payloads';
 import { deleteRows, enqueueItem, listAllRows } from './sending/outbox';
 import { recordOwnUpdate } from './sending/own-updates';
-import type { PayloadOf } from './payloads';
 import type { Transaction } from './transaction';
 
 /** Hides the message at once. The server's clock decides whether it stays removed. */

@@ -1,6 +1,6 @@
 import { describe, expect, vi } from 'vitest';
-import { enqueuePayload } from '../../src/messaging/sending/outbox';
 import { KIND_BY_PAYLOAD_TYPE } from '../../src/messaging/payloads';
+import { enqueuePayload } from '../../src/messaging/sending/outbox';
 import { DAY_MS, SECOND_MS } from '../../src/utils/time';
 import { test, waitForState } from '../support';
 import { deliverText, getRecord, waitUntilSettled } from '../support/messaging-steps';

@@ -11,9 +11,9 @@ import {
 import type { Envelope, EnvelopeKind } from '../../api/types';
 import { logError } from '../../utils/errors';
 import { MINUTE_MS } from '../../utils/time';
+import type { PayloadOf } from '../payloads';
 import { enqueueItem, enqueuePayload } from '../sending/outbox';
 import { repeatOwnUpdates } from '../sending/own-updates';
-import type { PayloadOf } from '../payloads';
 import type { Transaction } from '../transaction';
 
 export const RENEWAL_INTERVAL_MS = 10 * MINUTE_MS;

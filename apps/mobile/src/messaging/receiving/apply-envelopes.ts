@@ -2,12 +2,6 @@ import type { Envelope } from '../../api/types';
 import { applyHistoryPayload } from '../../history/history-protocol';
 import { getCursor, isAfterCursor } from '../envelope-position';
 import {
-  type IncomingMessage,
-  parseMessage,
-  storeMessages,
-  storeUndecryptable,
-} from './incoming-messages';
-import {
   applyKeyAccept,
   applyKeyOffer,
   openEnvelope,
@@ -20,6 +14,12 @@ import { applyReceipt } from '../receipts';
 import { applyTimerChange } from '../time/timer-setting';
 import type { Transaction } from '../transaction';
 import { applyUnsend, applyUnsentMessages } from '../unsend';
+import {
+  type IncomingMessage,
+  parseMessage,
+  storeMessages,
+  storeUndecryptable,
+} from './incoming-messages';
 
 export interface CallSignal {
   callId: string;

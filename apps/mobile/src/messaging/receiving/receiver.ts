@@ -4,12 +4,12 @@ import type { Cursor, Envelope, Schemas } from '../../api/types';
 import { failUndeliveredMessages } from '../../database/delivery-queries';
 import { deleteExpiredMessages } from '../../database/expiry-queries';
 import { EventChannel } from '../../utils/event-channel';
-import { applyEnvelopes, type CallSignal, type PageOutcome } from './apply-envelopes';
-import { correctClockStep } from '../time/clock-correction';
 import type { Conversation } from '../conversation';
 import { getCursor, isAfterCursor, isContiguous } from '../envelope-position';
 import { SERVER_RETENTION_MS } from '../message-rules';
+import { correctClockStep } from '../time/clock-correction';
 import type { Transaction } from '../transaction';
+import { applyEnvelopes, type CallSignal, type PageOutcome } from './apply-envelopes';
 
 /** Fetches the partner's stored envelopes and applies them. */
 export class Receiver {

@@ -3,6 +3,8 @@ import { v4 as generateUuid } from 'uuid';
 import type { OutgoingEnvelope } from '../../api/types';
 import type { ConversationRecord } from '../conversation-record';
 import { acceptKeyOffer, takeSendingKey } from '../keys/key-chains';
+import { KIND_BY_PAYLOAD_TYPE, type Payload } from '../payloads';
+import type { Transaction } from '../transaction';
 import {
   type EncryptedRow,
   failRows,
@@ -13,8 +15,6 @@ import {
   type Transmission,
 } from './outbox';
 import { type OutgoingContent, resolveContent } from './outgoing-content';
-import { KIND_BY_PAYLOAD_TYPE, type Payload } from '../payloads';
-import type { Transaction } from '../transaction';
 
 const MAX_BATCH_ROW_COUNT = 100;
 /** Leaves room for one more envelope of the largest size within the server's 512 KiB. */

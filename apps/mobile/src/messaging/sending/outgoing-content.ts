@@ -7,8 +7,8 @@ import {
 import type { Database } from '../../database/schema';
 import { formatIsoTime } from '../../utils/time';
 import { isAttachmentType } from '../message-rules';
-import type { OutboxItem } from './outbox';
 import type { Payload } from '../payloads';
+import type { OutboxItem } from './outbox';
 
 /** A payload, with the fields that accompany it in the clear. */
 export interface OutgoingContent {

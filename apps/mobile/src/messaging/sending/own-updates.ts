@@ -1,5 +1,5 @@
-import { enqueueItem, enqueuePayload, type OutboxItem } from './outbox';
 import type { Transaction } from '../transaction';
+import { enqueueItem, enqueuePayload, type OutboxItem } from './outbox';
 
 /** As many ids as fit in one envelope. */
 const MAX_REPEATED_UNSEND_COUNT = 2000;

@@ -7,10 +7,10 @@ import { QUEUED_SORT_PREFIX } from '../../database/sort-key';
 import { EventChannel } from '../../utils/event-channel';
 import type { Conversation } from '../conversation';
 import { getEnvelopePosition } from '../envelope-position';
+import type { Transaction } from '../transaction';
 import { deleteRows, type EncryptedRow, failRows } from './outbox';
 import { prepareBatch } from './outbox-encryption';
 import { recordOwnUpdate } from './own-updates';
-import type { Transaction } from '../transaction';
 
 /** Whether the refusal is about the connection or the pair, and not about the envelope. */
 function isRetryable(error: ApiError): boolean {

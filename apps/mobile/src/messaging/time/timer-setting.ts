@@ -4,8 +4,8 @@ import { deleteMessage } from '../../database/message-writes';
 import { buildQueuedSortKey } from '../../database/sort-key';
 import type { TimerSetting } from '../conversation-record';
 import { getEnvelopePosition } from '../envelope-position';
-import { enqueueItem } from '../sending/outbox';
 import type { PayloadOf } from '../payloads';
+import { enqueueItem } from '../sending/outbox';
 import { insertSystemLine } from '../system-lines';
 import type { Transaction } from '../transaction';
 
