@@ -15,7 +15,7 @@ export function createTestLogin(name: string): TestLogin {
       .toLowerCase()
       .replace(/[^a-z]/g, '')
       .slice(0, 20) || 'user';
-  return { name, email: `${mailboxName}.${generateUuid().slice(0, 6)}@example.com` };
+  return { name, email: `${mailboxName}.${generateUuid().slice(0, 8)}@example.com` };
 }
 
 export function getSession(services: Services): SessionServices {
