@@ -1,8 +1,8 @@
 import { describe, expect, it, vi } from 'vitest';
 import { createStore } from 'zustand/vanilla';
 import { FakeDeviceAuthentication } from '../../dev/stand-ins/fake-device-authentication';
-import { MINUTE_MS } from '../utils/time';
-import { AppLockService } from './app-lock-service';
+import { AppLockService } from '../../src/app-lock/app-lock-service';
+import { MINUTE_MS } from '../../src/utils/time';
 
 async function startAppLock({
   isEnabled = true,

@@ -1,9 +1,9 @@
 import { describe, expect, it, vi } from 'vitest';
 import { createStore } from 'zustand/vanilla';
 import { createImmediateLayout } from '../../dev/stand-ins/immediate-layout';
-import { PreferencesService } from '../preferences/preferences-service';
-import { HOUR_MS } from '../utils/time';
-import { LocalizationService } from './localization-service';
+import { LocalizationService } from '../../src/i18n/localization-service';
+import { PreferencesService } from '../../src/preferences/preferences-service';
+import { HOUR_MS } from '../../src/utils/time';
 
 // As on Hermes. Vitest runs this before the imports.
 vi.hoisted(() => delete Intl.PluralRules);
