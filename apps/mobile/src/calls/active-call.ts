@@ -5,7 +5,7 @@ import type { Conversation } from '../messaging/conversation';
 import { getPartnerLabel } from '../messaging/conversation-record';
 import type { Platform } from '../platform';
 import type { CallUiEvent, SystemCall, SystemEndReason } from '../platform/call-ui';
-import type { IceServer, MediaTrack } from '../platform/webrtc';
+import type { IceServer } from '../platform/webrtc';
 import { logError, logRejection, StoppedError } from '../utils/errors';
 import type { Unsubscribe } from '../utils/store';
 import { SECOND_MS } from '../utils/time';
@@ -56,8 +56,6 @@ export class ActiveCall {
   private readonly timeoutTimer: Timer;
   private readonly releaseConnection: Unsubscribe;
   private peer: PeerSession | null = null;
-  /** From the ringing report. With them, an answer connects without waiting for the server. */
-  private iceServers: IceServer[] | null = null;
 
   constructor(
     private readonly context: CallContext,
@@ -88,11 +86,15 @@ export class ActiveCall {
         this.throwIfEnded();
         await callUi.answerCall(this.state.id);
       }
-      this.connectPeer(iceServers, await this.startMedia());
-      if (!isAwaitingAnswer(this.state)) return;
-      callAudio.startRingback();
-      // On iOS, starting the ringback resets the audio route.
-      this.media.applyAudioRoute();
+      await this.startMedia();
+      const peer = this.ensurePeer(iceServers);
+      if (isAwaitingAnswer(this.state)) {
+        callAudio.startRingback();
+        // On iOS, starting the ringback resets the audio route.
+        this.media.applyAudioRoute();
+      } else {
+        peer.allowConnection();
+      }
     } catch (error) {
       this.endCall('failed');
       throw error;
@@ -120,8 +122,9 @@ export class ActiveCall {
     try {
       const answer = api.answerCall(this.state.id);
       const connection = platform.callUi.answerCall(this.state.id).then(async () => {
-        const audioTrack = await this.startMedia();
-        this.connectPeer(this.iceServers ?? (await answer).iceServers, audioTrack);
+        await this.startMedia();
+        const peer = this.peer ?? this.ensurePeer((await answer).iceServers);
+        peer.allowConnection();
       });
       await Promise.all([answer, connection]);
     } catch (error) {
@@ -144,6 +147,7 @@ export class ActiveCall {
     // Only a tap on this phone answers for the callee, never the server's word.
     if (status === 'answered' && this.state.role === 'caller') {
       this.dispatchEvent({ type: 'answered' });
+      this.peer?.allowConnection();
     }
     if (endReason) this.endCall(endReason);
   }
@@ -159,7 +163,8 @@ export class ActiveCall {
   }
 
   private async reportRinging(): Promise<void> {
-    this.iceServers = (await this.context.api.reportRinging(this.state.id)).iceServers;
+    const { iceServers } = await this.context.api.reportRinging(this.state.id);
+    this.ensurePeer(iceServers);
   }
 
   private getSystemCall(): SystemCall {
@@ -188,18 +193,17 @@ export class ActiveCall {
     }
   }
 
-  private startMedia(): Promise<MediaTrack> {
+  private startMedia(): Promise<void> {
     this.throwIfEnded();
     return this.media.start(this.state.id);
   }
 
-  private connectPeer(iceServers: IceServer[], audioTrack: MediaTrack): void {
+  private ensurePeer(iceServers: IceServer[]): PeerSession {
     const { platform, signalling } = this.context;
     this.throwIfEnded();
-    this.peer = new PeerSession({
+    this.peer ??= new PeerSession({
       platform,
       iceServers,
-      audioTrack,
       role: this.state.role,
       channel: signalling.openChannel(this.state.id),
       localMedia: this.media.store,
@@ -208,6 +212,7 @@ export class ActiveCall {
         this.dispatchEvent({ type: 'mediaConnected', time: platform.clock.getWallTime() }),
       onInterrupted: () => this.dispatchEvent({ type: 'mediaInterrupted' }),
     });
+    return this.peer;
   }
 
   private throwIfEnded(): void {

@@ -12,6 +12,7 @@ export interface LocalMediaState {
   /** The user's choice. In the background the camera is released while this stays true. */
   isCameraOn: boolean;
   facing: CameraFacing;
+  audioTrack: MediaTrack | null;
   videoTrack: MediaTrack | null;
 }
 
@@ -27,6 +28,7 @@ export class LocalMedia {
     isSpeakerOn: false,
     isCameraOn: false,
     facing: 'user',
+    audioTrack: null,
     videoTrack: null,
   }));
 
@@ -45,20 +47,21 @@ export class LocalMedia {
     this.unsubscribe = platform.appState.subscribe(() => void this.updateCamera());
   }
 
-  /** Resolves to the microphone's track. The system call screen must have accepted the call. */
-  async start(callId: string): Promise<MediaTrack> {
+  /** Resolves once the microphone is open. The system call screen must have accepted the call. */
+  async start(callId: string): Promise<void> {
     this.callId = callId;
     this.platform.callAudio.startSession();
     this.microphone = this.keepUnlessStopped(await this.platform.webRtc.captureMicrophone());
     if (this.store.getState().isMuted) this.setMuted(true);
+    this.store.setState({ audioTrack: this.microphone.track });
     this.applyAudioRoute();
     void this.updateCamera();
-    return this.microphone.track;
   }
 
   stop(options: { playsBusyTone: boolean }): void {
     this.unsubscribe();
     this.releaseCamera();
+    this.store.setState({ audioTrack: null });
     this.microphone?.release();
     this.microphone = null;
     // A busy reply can come before the session that plays its tone has started.

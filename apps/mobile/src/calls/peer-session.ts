@@ -1,7 +1,14 @@
 import type { StoreApi } from 'zustand/vanilla';
 import type { Platform } from '../platform';
-import type { IceServer, MediaTrack, PeerConnection, Transceiver } from '../platform/webrtc';
+import type {
+  IceServer,
+  MediaTrack,
+  PeerConnection,
+  TrackKind,
+  Transceiver,
+} from '../platform/webrtc';
 import { logRejection } from '../utils/errors';
+import { Latch } from '../utils/latch';
 import { Mutex } from '../utils/mutex';
 import type { ReadonlyStore, Unsubscribe } from '../utils/store';
 import { SECOND_MS } from '../utils/time';
@@ -10,7 +17,7 @@ import type { CallRole } from './call-state';
 import type { LocalMediaState } from './local-media';
 import type { Signal, SignalChannel } from './signalling';
 
-/** A signal is delivered once, so an offer is lost when the app is killed during the ring. */
+/** A received signal is not stored, so an offer is lost when the app is killed during the ring. */
 const OFFER_TIMEOUT_MS = 4 * SECOND_MS;
 
 export interface PartnerMediaState {
@@ -24,7 +31,6 @@ interface PeerSessionOptions {
   role: CallRole;
   iceServers: IceServer[];
   channel: SignalChannel;
-  audioTrack: MediaTrack;
   localMedia: ReadonlyStore<LocalMediaState>;
   partnerMedia: StoreApi<PartnerMediaState>;
   onConnected: () => void;
@@ -33,7 +39,10 @@ interface PeerSessionOptions {
 
 /**
  * Negotiates one peer connection. Only the caller makes offers, so two can never collide. Every
- * call negotiates video, so turning a camera on or off only replaces a track.
+ * call negotiates audio and video, so opening a microphone or a camera only replaces a track.
+ *
+ * The offer and its answer are exchanged during the ring. Neither phone applies that answer before
+ * `allowConnection`, because it starts the callee's candidates and each phone's audio output.
  */
 export class PeerSession {
   private readonly connection: PeerConnection;
@@ -41,7 +50,7 @@ export class PeerSession {
   private readonly mutex = new Mutex();
   private readonly offerTimer: Timer;
   private readonly subscriptions: Unsubscribe[];
-  private videoSender: Transceiver['sender'] | null = null;
+  private readonly connectionLatch = new Latch();
   private offerNumber = 0;
   private isStopped = false;
 
@@ -54,24 +63,28 @@ export class PeerSession {
         channel.sendSignal({ type: 'candidate', offerNumber: this.offerNumber, candidate }),
       onConnectionStateChange: () => this.handleConnectionState(),
     });
-    this.connection.addTrack(options.audioTrack);
 
     if (role === 'caller') {
+      this.connection.addTransceiver('audio', { direction: 'sendrecv' });
       this.connection.addTransceiver('video', { direction: 'sendrecv' });
-      this.attachVideo();
+      this.attachTracks();
       this.enqueueStep(() => this.sendOffer());
     } else {
       this.offerTimer.start(OFFER_TIMEOUT_MS);
     }
 
     this.subscriptions = [
-      channel.subscribe((signal) => this.enqueueStep(() => this.applySignal(signal))),
+      channel.subscribe((signal) => this.handleSignal(signal)),
       localMedia.subscribe((state, previous) => this.handleLocalMedia(state, previous)),
       platform.network.subscribe((network, previous) => {
         const hasChanged = !previous.isConnected || network.isWifi !== previous.isWifi;
         if (network.isConnected && hasChanged) this.restartIce();
       }),
     ];
+  }
+
+  allowConnection(): void {
+    this.connectionLatch.release();
   }
 
   stop(): void {
@@ -104,12 +117,20 @@ export class PeerSession {
     else this.options.channel.sendSignal({ type: 'offerRequest' });
   }
 
+  private handleSignal(signal: Signal): void {
+    // A candidate shows that the callee has answered, even when the server's notice is lost.
+    if (this.options.role === 'caller' && signal.type === 'candidate') this.allowConnection();
+    this.enqueueStep(() => this.applySignal(signal));
+  }
+
   private async applySignal(signal: Signal): Promise<void> {
     switch (signal.type) {
       case 'offer':
+        if (signal.offerNumber <= this.offerNumber) return;
         return this.answerOffer(signal.offerNumber, signal.sdp);
       case 'answer':
         if (signal.offerNumber !== this.offerNumber) return;
+        await this.connectionLatch.waitForRelease();
         return this.connection.setRemoteDescription({ type: 'answer', sdp: signal.sdp });
       case 'candidate':
         if (signal.offerNumber !== this.offerNumber) return;
@@ -126,43 +147,50 @@ export class PeerSession {
   private async sendOffer(): Promise<void> {
     const { sdp = '' } = await this.connection.createOffer({ iceRestart: this.offerNumber > 0 });
     this.offerNumber++;
-    await this.sendDescription('offer', sdp);
+    this.sendDescription('offer', sdp);
+    await this.connection.setLocalDescription({ type: 'offer', sdp });
   }
 
   private async answerOffer(offerNumber: number, offerSdp: string): Promise<void> {
     this.offerTimer.stop();
     await this.connection.setRemoteDescription({ type: 'offer', sdp: offerSdp });
-    if (!this.videoSender) this.attachVideo();
+    if (this.offerNumber === 0) this.attachTracks();
     const { sdp = '' } = await this.connection.createAnswer();
     this.offerNumber = offerNumber;
-    await this.sendDescription('answer', sdp);
+    this.sendDescription('answer', sdp);
+    await this.connectionLatch.waitForRelease();
+    await this.connection.setLocalDescription({ type: 'answer', sdp });
   }
 
-  /** Sends before applying, because applying starts the candidates, which must follow it. */
-  private async sendDescription(type: 'offer' | 'answer', sdp: string): Promise<void> {
+  /** Call it before the description is applied, because its candidates must follow it. */
+  private sendDescription(type: 'offer' | 'answer', sdp: string): void {
     this.options.channel.sendSignal({ type, offerNumber: this.offerNumber, sdp });
     this.sendMediaState();
-    await this.connection.setLocalDescription({ type, sdp });
   }
 
-  private attachVideo(): void {
-    const transceivers = this.connection.getTransceivers();
-    const transceiver = transceivers.find(({ receiver }) => receiver.track?.kind === 'video');
-    if (!transceiver) throw new Error('The peer connection has no video transceiver');
-    transceiver.direction = 'sendrecv';
-    this.videoSender = transceiver.sender;
-    this.options.partnerMedia.setState({ videoTrack: transceiver.receiver.track });
-    this.sendVideoTrack(this.options.localMedia.getState().videoTrack);
+  /** The callee has no transceivers until the first offer is applied. */
+  private findTransceiver(kind: TrackKind): Transceiver | undefined {
+    return this.connection.getTransceivers().find(({ receiver }) => receiver.track?.kind === kind);
+  }
+
+  private attachTracks(): void {
+    const { localMedia, partnerMedia } = this.options;
+    for (const transceiver of this.connection.getTransceivers()) transceiver.direction = 'sendrecv';
+    partnerMedia.setState({ videoTrack: this.findTransceiver('video')?.receiver.track ?? null });
+    this.sendTrack('audio', localMedia.getState().audioTrack);
+    this.sendTrack('video', localMedia.getState().videoTrack);
   }
 
   private handleLocalMedia(state: LocalMediaState, previous: LocalMediaState): void {
-    const hasNewTrack = state.videoTrack !== previous.videoTrack;
-    if (hasNewTrack) this.sendVideoTrack(state.videoTrack);
-    if (hasNewTrack || state.isMuted !== previous.isMuted) this.sendMediaState();
+    const hasNewVideo = state.videoTrack !== previous.videoTrack;
+    if (state.audioTrack !== previous.audioTrack) this.sendTrack('audio', state.audioTrack);
+    if (hasNewVideo) this.sendTrack('video', state.videoTrack);
+    if (hasNewVideo || state.isMuted !== previous.isMuted) this.sendMediaState();
   }
 
-  private sendVideoTrack(track: MediaTrack | null): void {
-    if (this.videoSender) logRejection('replaceTrack', this.videoSender.replaceTrack(track));
+  private sendTrack(kind: TrackKind, track: MediaTrack | null): void {
+    const sender = this.findTransceiver(kind)?.sender;
+    if (sender) logRejection('replaceTrack', sender.replaceTrack(track));
   }
 
   private sendMediaState(): void {

@@ -41,7 +41,7 @@ interface AddressedSignal {
   signal: Signal;
 }
 
-/** Carries signals as encrypted envelopes, which arrive once and in order. A signal never rings. */
+/** Carries signals as encrypted envelopes, which arrive in order. A signal never rings. */
 export class Signalling {
   private readonly unsubscribe: Unsubscribe;
   private readonly sendTask: RetryingTask;

@@ -2,6 +2,8 @@ import type { ComponentType } from 'react';
 
 export type CameraFacing = 'user' | 'environment';
 
+export type TrackKind = 'audio' | 'video';
+
 export interface IceServer {
   urls: string[];
   username: string;
@@ -34,8 +36,7 @@ export interface Transceiver {
 export interface PeerConnection {
   readonly connectionState:
     'new' | 'connecting' | 'connected' | 'disconnected' | 'failed' | 'closed';
-  addTrack(track: MediaTrack): unknown;
-  addTransceiver(kind: 'video', options: { direction: 'sendrecv' }): unknown;
+  addTransceiver(kind: TrackKind, options: { direction: 'sendrecv' }): unknown;
   getTransceivers(): Transceiver[];
   createOffer(options: { iceRestart: boolean }): Promise<{ sdp?: string }>;
   createAnswer(): Promise<{ sdp?: string }>;

@@ -8,6 +8,7 @@ import {
   listLiveTrackKinds,
   placeCall,
   readConnectionStats,
+  ringPhone,
   startTrial,
   waitForPushConnection,
 } from '../support/browser/calls';
@@ -72,6 +73,44 @@ test('a cancelled call stops the ring and leaves a line that calls back', async 
   await bob.page.getByRole('button').and(bob.page.getByTestId('system-line')).click();
 
   await expect(alice.getText('calls.status.incomingVoice')).toBeVisible();
+});
+
+test('a ringing phone captures nothing and gathers no candidate', async ({
+  couple: { alice, bob },
+}) => {
+  await ringPhone(alice, bob, 'video');
+  await bob.getButton('calls.answer').click({ trial: true });
+
+  const gatheringState = await bob.page.evaluate(
+    () => window.phone.platform.webRtc.latestConnection?.iceGatheringState,
+  );
+  expect(gatheringState).toBe('new');
+  expect(await listLiveTrackKinds(bob)).toEqual([]);
+});
+
+test('an app that restarts during the ring connects the call', async ({
+  couple: { alice, bob },
+}) => {
+  await ringPhone(alice, bob, 'video');
+  await bob.getButton('calls.answer').click({ trial: true });
+
+  await bob.kill();
+  await bob.launch();
+  await bob.getButton('calls.answer').click();
+
+  await expectMediaToArrive([alice, bob], ['audio', 'video']);
+});
+
+test('a network change during the ring leaves the call able to connect', async ({
+  couple: { alice, bob },
+}) => {
+  await ringPhone(alice, bob, 'voice');
+
+  await alice.setDeviceState({ isWifi: false });
+  await bob.setDeviceState({ isWifi: false });
+  await bob.getButton('calls.answer').click();
+
+  await expectMediaToArrive([alice, bob], ['audio']);
 });
 
 test('hanging up releases both cameras and microphones', async ({ couple: { alice, bob } }) => {

@@ -1,6 +1,8 @@
 import { expect } from 'vitest';
 import type { ActiveCall } from '../../src/calls/active-call';
 import type { CallPhase, EndReason } from '../../src/calls/call-state';
+import type { Signal } from '../../src/calls/signalling';
+import { enqueuePayload } from '../../src/messaging/sending/outbox';
 import type { CallKind } from '../../src/platform/call-ui';
 import { test as baseTest, type TestClient, waitForState } from '.';
 import type { Couple } from './test-environment';
@@ -50,6 +52,20 @@ export async function connectCall(couple: Couple, kind?: CallKind): Promise<Call
   await waitForPhase(outgoing, 'connected');
   await waitForPhase(incoming, 'connected');
   return { outgoing, incoming };
+}
+
+/** Returns a list that collects the signals that `client` receives from now on. */
+export function recordSignals(client: TestClient): Signal[] {
+  const signals: Signal[] = [];
+  const { callSignalReceived } = client.chat.delivery.receiver;
+  callSignalReceived.subscribe(({ signal }) => signals.push(signal as Signal));
+  return signals;
+}
+
+export function sendSignal(client: TestClient, call: ActiveCall, signal: Signal): Promise<void> {
+  return client.chat.conversation.runTransaction((transaction) =>
+    enqueuePayload(transaction, { type: 'callSignal', callId: call.state.id, signal }),
+  );
 }
 
 /** Returns the outcome of each call line in the chat, which is that of the server's CallLog. */

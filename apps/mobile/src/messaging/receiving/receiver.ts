@@ -14,6 +14,7 @@ import { applyEnvelopes, type CallSignal, type PageOutcome } from './apply-envel
 /** Fetches the partner's stored envelopes and applies them. */
 export class Receiver {
   readonly messagesReceived = new EventChannel();
+  /** Emitted before the commit, which a call need not wait for. A failed commit repeats it. */
   readonly callSignalReceived = new EventChannel<CallSignal>();
   /** A sync reached the end of the server's envelopes. */
   readonly synced = new EventChannel();
@@ -32,7 +33,7 @@ export class Receiver {
       if (hasEnded || !isContiguous(newEnvelopes, cursor)) return null;
       return this.applyPage(transaction, newEnvelopes);
     });
-    if (outcome) this.publishOutcome(outcome);
+    if (outcome?.hasMessages) this.messagesReceived.emit();
     return outcome !== null;
   }
 
@@ -44,7 +45,7 @@ export class Receiver {
       const outcome = await this.conversation.runTransaction((transaction) =>
         this.applyPage(transaction, envelopes),
       );
-      this.publishOutcome(outcome);
+      if (outcome.hasMessages) this.messagesReceived.emit();
       if (outcome.isPaused) return;
       const lastEnvelope = envelopes.at(-1);
       pageAfter = hasMore && lastEnvelope ? getCursor(lastEnvelope) : undefined;
@@ -82,13 +83,9 @@ export class Receiver {
     envelopes: readonly Envelope[],
   ): Promise<PageOutcome> {
     const outcome = await applyEnvelopes(transaction, this.conversation.getSessionKey(), envelopes);
+    for (const callSignal of outcome.callSignals) this.callSignalReceived.emit(callSignal);
     // A late read receipt can put a deadline in the past.
     await deleteExpiredMessages(transaction.database, transaction.now);
     return outcome;
-  }
-
-  private publishOutcome({ hasMessages, callSignals }: PageOutcome): void {
-    if (hasMessages) this.messagesReceived.emit();
-    for (const callSignal of callSignals) this.callSignalReceived.emit(callSignal);
   }
 }

@@ -51,9 +51,17 @@ export async function placeCall(phone: TestPhone, kind: CallKind): Promise<void>
   await phone.getButton(`calls.${kind}Call`).click();
 }
 
-export async function connectCall(caller: TestPhone, callee: TestPhone, kind: CallKind) {
+/** Resolves when the callee's phone rings and has applied the caller's offer. */
+export async function ringPhone(caller: TestPhone, callee: TestPhone, kind: CallKind) {
   await startTrial(caller);
   await placeCall(caller, kind);
+  await callee.page.waitForFunction(
+    () => window.phone.platform.webRtc.latestConnection?.remoteDescription,
+  );
+}
+
+export async function connectCall(caller: TestPhone, callee: TestPhone, kind: CallKind) {
+  await ringPhone(caller, callee, kind);
   await callee.getButton('calls.answer').click();
   await expectMediaToArrive([caller, callee], ['audio']);
 }

@@ -5,6 +5,7 @@ import type {
   PeerConnection,
   PeerConnectionOptions,
   SessionDescription,
+  TrackKind,
   Transceiver,
   WebRtc,
 } from '../../../src/platform/webrtc';
@@ -17,9 +18,11 @@ export class FakePeerConnection implements PeerConnection {
   connectionState: PeerConnection['connectionState'] = 'new';
   audioTrack: MediaTrack | null = null;
   videoTrack: MediaTrack | null = null;
+  /** A connection gathers and tries candidates only once it has one. */
+  localDescription: SessionDescription | null = null;
+  remoteDescription: SessionDescription | null = null;
 
   private readonly transceivers: Transceiver[] = [];
-  private hasRemoteDescription = false;
   private hasPendingOffer = false;
 
   constructor(readonly options: PeerConnectionOptions) {}
@@ -30,18 +33,14 @@ export class FakePeerConnection implements PeerConnection {
     this.options.onConnectionStateChange();
   }
 
-  addTrack(track: MediaTrack): void {
-    this.audioTrack = track;
-  }
-
-  addTransceiver(): void {
+  addTransceiver(kind: TrackKind): void {
     const replaceTrack = async (track: MediaTrack | null): Promise<void> => {
-      this.videoTrack = track;
+      this[`${kind}Track`] = track;
     };
     this.transceivers.push({
       direction: 'sendrecv',
       sender: { replaceTrack },
-      receiver: { track: { kind: 'video', enabled: true } },
+      receiver: { track: { kind, enabled: true } },
     });
   }
 
@@ -59,17 +58,20 @@ export class FakePeerConnection implements PeerConnection {
 
   async setLocalDescription(description: SessionDescription): Promise<void> {
     this.applyDescription(description);
+    this.localDescription = description;
     this.options.onIceCandidate({ candidate: FAKE_CANDIDATE, sdpMid: '0', sdpMLineIndex: 0 });
   }
 
   async setRemoteDescription(description: SessionDescription): Promise<void> {
     this.applyDescription(description);
-    this.hasRemoteDescription = true;
-    if (this.transceivers.length === 0) this.addTransceiver();
+    this.remoteDescription = description;
+    if (this.transceivers.length > 0) return;
+    this.addTransceiver('audio');
+    this.addTransceiver('video');
   }
 
   async addIceCandidate(): Promise<void> {
-    if (!this.hasRemoteDescription) throw new Error('The remote description is null');
+    if (!this.remoteDescription) throw new Error('The remote description is null');
     if (!this.hasPendingOffer) this.setConnectionState('connected');
   }
 

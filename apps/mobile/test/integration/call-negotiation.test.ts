@@ -1,0 +1,90 @@
+import { expect, vi } from 'vitest';
+import {
+  connectCall,
+  recordSignals,
+  ringBob,
+  sendSignal,
+  test,
+  waitForCall,
+  waitForPhase,
+} from '../support/calls';
+import { FAKE_SDP } from '../support/fakes/fake-webrtc';
+import type { Couple } from '../support/test-environment';
+
+/** Resolves when Bob's phone rings and Alice has received its session description. */
+async function exchangeDescriptions(couple: Couple) {
+  const bobSignals = recordSignals(couple.alice);
+  const sides = await ringBob(couple, 'video');
+  await expect.poll(() => bobSignals.map(({ type }) => type)).toContain('answer');
+  return { ...sides, bobSignals };
+}
+
+test('the callee captures and gathers nothing before answering', async ({ couple }) => {
+  await exchangeDescriptions(couple);
+
+  expect(couple.bob.device.webRtc).toMatchObject({
+    openSources: [],
+    latestConnection: { localDescription: null },
+  });
+});
+
+test("the server's word does not answer for the callee", async ({ couple }) => {
+  const { outgoing, incoming } = await exchangeDescriptions(couple);
+
+  await couple.bob.session.account.http.sendRequest('post', '/calls/{id}/answer', {
+    pathParameters: { id: incoming.state.id },
+  });
+  await waitForPhase(outgoing, 'connecting');
+  await couple.bob.chat.delivery.syncNow();
+
+  expect(incoming.state.phase).toBe('incoming');
+  expect(couple.bob.device.webRtc.latestConnection?.localDescription).toBeNull();
+});
+
+test("the caller does not apply the callee's description during the ring", async ({ couple }) => {
+  await exchangeDescriptions(couple);
+
+  expect(couple.alice.device.webRtc.latestConnection?.remoteDescription).toBeNull();
+});
+
+test("a call connects when the server's notice of the answer is lost", async ({ couple }) => {
+  const { outgoing, incoming } = await exchangeDescriptions(couple);
+  vi.spyOn(outgoing, 'applyServerCall').mockReturnValue();
+
+  await incoming.answerCall();
+
+  await expect.poll(() => outgoing.state.phase).toBe('connected');
+});
+
+test('each side of a video call sends its microphone and camera', async ({ couple }) => {
+  await connectCall(couple, 'video');
+
+  for (const { device } of [couple.alice, couple.bob]) {
+    expect(device.webRtc.latestConnection).toMatchObject({
+      audioTrack: { kind: 'audio' },
+      videoTrack: { kind: 'video' },
+    });
+  }
+});
+
+test('a repeated offer is answered once', async ({ couple }) => {
+  const { outgoing, incoming, bobSignals } = await exchangeDescriptions(couple);
+  await incoming.answerCall();
+
+  await sendSignal(couple.alice, outgoing, { type: 'offer', offerNumber: 1, sdp: FAKE_SDP });
+  await sendSignal(couple.alice, outgoing, { type: 'offer', offerNumber: 2, sdp: FAKE_SDP });
+
+  await expect
+    .poll(() => bobSignals.filter(({ type }) => type === 'answer'))
+    .toMatchObject([{ offerNumber: 1 }, { offerNumber: 2 }]);
+});
+
+test('an app that was killed during the ring asks for a new offer', async ({ couple }) => {
+  await exchangeDescriptions(couple);
+
+  await couple.bob.relaunch();
+  const incoming = await waitForCall(couple.bob);
+  await incoming.answerCall();
+
+  await expect.poll(() => incoming.state.phase).toBe('connected');
+});
