@@ -7,8 +7,7 @@ import type {
   TrackKind,
   Transceiver,
 } from '../platform/webrtc';
-import { logRejection } from '../utils/errors';
-import { Latch } from '../utils/latch';
+import { logError, logRejection } from '../utils/errors';
 import { Mutex } from '../utils/mutex';
 import type { ReadonlyStore, Unsubscribe } from '../utils/store';
 import { SECOND_MS } from '../utils/time';
@@ -25,6 +24,8 @@ export interface PartnerMediaState {
   isCameraOn: boolean;
   isMuted: boolean;
 }
+
+type Step = () => Promise<void>;
 
 interface PeerSessionOptions {
   platform: Pick<Platform, 'webRtc' | 'network' | 'clock'>;
@@ -50,7 +51,9 @@ export class PeerSession {
   private readonly mutex = new Mutex();
   private readonly offerTimer: Timer;
   private readonly subscriptions: Unsubscribe[];
-  private readonly connectionLatch = new Latch();
+  /** The newest offer's answer and candidates, until the connection is allowed. */
+  private deferredSteps: Step[] = [];
+  private isConnectionAllowed = false;
   private offerNumber = 0;
   private isStopped = false;
 
@@ -74,7 +77,7 @@ export class PeerSession {
     }
 
     this.subscriptions = [
-      channel.subscribe((signal) => this.handleSignal(signal)),
+      channel.subscribe((signal) => this.enqueueStep(() => this.applySignal(signal))),
       localMedia.subscribe((state, previous) => this.handleLocalMedia(state, previous)),
       platform.network.subscribe((network, previous) => {
         const hasChanged = !previous.isConnected || network.isWifi !== previous.isWifi;
@@ -84,7 +87,7 @@ export class PeerSession {
   }
 
   allowConnection(): void {
-    this.connectionLatch.release();
+    this.enqueueStep(() => this.runDeferredSteps());
   }
 
   stop(): void {
@@ -94,12 +97,25 @@ export class PeerSession {
     this.connection.close();
   }
 
+  private enqueueStep(step: Step): void {
+    void this.mutex.runExclusive(() => this.runStep(step));
+  }
+
   /** A failed step is not fatal: the call's timeout decides whether it could connect. */
-  private enqueueStep(step: () => Promise<void>): void {
-    const result = this.mutex.runExclusive(async () => {
-      if (!this.isStopped) await step();
-    });
-    logRejection('negotiateCall', result);
+  private async runStep(step: Step): Promise<void> {
+    // On Android, using a closed connection crashes the app.
+    if (this.isStopped) return;
+    await step().catch((error: unknown) => logError('negotiateCall', error));
+  }
+
+  private async runOrDeferStep(step: Step): Promise<void> {
+    if (this.isConnectionAllowed) await this.runStep(step);
+    else this.deferredSteps.push(step);
+  }
+
+  private async runDeferredSteps(): Promise<void> {
+    this.isConnectionAllowed = true;
+    for (const step of this.deferredSteps.splice(0)) await this.runStep(step);
   }
 
   private handleConnectionState(): void {
@@ -117,12 +133,6 @@ export class PeerSession {
     else this.options.channel.sendSignal({ type: 'offerRequest' });
   }
 
-  private handleSignal(signal: Signal): void {
-    // A candidate shows that the callee has answered, even when the server's notice is lost.
-    if (this.options.role === 'caller' && signal.type === 'candidate') this.allowConnection();
-    this.enqueueStep(() => this.applySignal(signal));
-  }
-
   private async applySignal(signal: Signal): Promise<void> {
     switch (signal.type) {
       case 'offer':
@@ -130,11 +140,12 @@ export class PeerSession {
         return this.answerOffer(signal.offerNumber, signal.sdp);
       case 'answer':
         if (signal.offerNumber !== this.offerNumber) return;
-        await this.connectionLatch.waitForRelease();
-        return this.connection.setRemoteDescription({ type: 'answer', sdp: signal.sdp });
+        return this.runOrDeferStep(() => this.applyRemoteDescription('answer', signal.sdp));
       case 'candidate':
         if (signal.offerNumber !== this.offerNumber) return;
-        return this.connection.addIceCandidate(signal.candidate);
+        // It shows that the callee has answered, even when the server's notice is lost.
+        if (this.options.role === 'caller') await this.runDeferredSteps();
+        return this.runOrDeferStep(() => this.connection.addIceCandidate(signal.candidate));
       case 'offerRequest':
         return this.sendOffer();
       case 'mediaState': {
@@ -147,19 +158,32 @@ export class PeerSession {
   private async sendOffer(): Promise<void> {
     const { sdp = '' } = await this.connection.createOffer({ iceRestart: this.offerNumber > 0 });
     this.offerNumber++;
+    this.deferredSteps = [];
     this.sendDescription('offer', sdp);
-    await this.connection.setLocalDescription({ type: 'offer', sdp });
+    await this.runStep(() => this.connection.setLocalDescription({ type: 'offer', sdp }));
   }
 
   private async answerOffer(offerNumber: number, offerSdp: string): Promise<void> {
     this.offerTimer.stop();
-    await this.connection.setRemoteDescription({ type: 'offer', sdp: offerSdp });
+    await this.applyRemoteDescription('offer', offerSdp);
+    if (this.isStopped) return;
     if (this.offerNumber === 0) this.attachTracks();
     const { sdp = '' } = await this.connection.createAnswer();
     this.offerNumber = offerNumber;
+    this.deferredSteps = [];
     this.sendDescription('answer', sdp);
-    await this.connectionLatch.waitForRelease();
-    await this.connection.setLocalDescription({ type: 'answer', sdp });
+    await this.runOrDeferStep(() => this.connection.setLocalDescription({ type: 'answer', sdp }));
+  }
+
+  /**
+   * Puts the partner's tracks in one stream, because WebRTC keeps audio and video in sync only then.
+   * They arrive in none (`-`): react-native-webrtc cannot set the stream of a callee's sender.
+   */
+  private applyRemoteDescription(type: 'offer' | 'answer', sdp: string): Promise<void> {
+    return this.connection.setRemoteDescription({
+      type,
+      sdp: sdp.replaceAll('msid:- ', 'msid:partner '),
+    });
   }
 
   /** Call it before the description is applied, because its candidates must follow it. */

@@ -1,4 +1,6 @@
 import { expect, vi } from 'vitest';
+import type { ActiveCall } from '../../src/calls/active-call';
+import type { TestClient } from '../support';
 import {
   connectCall,
   recordSignals,
@@ -6,6 +8,7 @@ import {
   sendSignal,
   test,
   waitForCall,
+  waitForEndReason,
   waitForPhase,
 } from '../support/calls';
 import { FAKE_SDP } from '../support/fakes/fake-webrtc';
@@ -17,6 +20,15 @@ async function exchangeDescriptions(couple: Couple) {
   const sides = await ringBob(couple, 'video');
   await expect.poll(() => bobSignals.map(({ type }) => type)).toContain('answer');
   return { ...sides, bobSignals };
+}
+
+function dropServerNotices(call: ActiveCall) {
+  vi.spyOn(call, 'applyServerCall').mockReturnValue();
+}
+
+/** Tells only the server that the call was answered. */
+function reportAnswer({ session }: TestClient, { state: { id } }: ActiveCall) {
+  return session.account.http.sendRequest('post', '/calls/{id}/answer', { pathParameters: { id } });
 }
 
 test('the callee captures and gathers nothing before answering', async ({ couple }) => {
@@ -31,9 +43,7 @@ test('the callee captures and gathers nothing before answering', async ({ couple
 test("the server's word does not answer for the callee", async ({ couple }) => {
   const { outgoing, incoming } = await exchangeDescriptions(couple);
 
-  await couple.bob.session.account.http.sendRequest('post', '/calls/{id}/answer', {
-    pathParameters: { id: incoming.state.id },
-  });
+  await reportAnswer(couple.bob, incoming);
   await waitForPhase(outgoing, 'connecting');
   await couple.bob.chat.delivery.syncNow();
 
@@ -49,11 +59,25 @@ test("the caller does not apply the callee's description during the ring", async
 
 test("a call connects when the server's notice of the answer is lost", async ({ couple }) => {
   const { outgoing, incoming } = await exchangeDescriptions(couple);
-  vi.spyOn(outgoing, 'applyServerCall').mockReturnValue();
+  dropServerNotices(outgoing);
 
   await incoming.answerCall();
 
   await expect.poll(() => outgoing.state.phase).toBe('connected');
+});
+
+test('a late notice of the answer leaves the closed connection alone', async ({ couple }) => {
+  const { outgoing, incoming } = await exchangeDescriptions(couple);
+  const applyServerCall = outgoing.applyServerCall.bind(outgoing);
+  vi.spyOn(outgoing, 'applyServerCall').mockImplementation((serverCall) => {
+    outgoing.hangUp();
+    applyServerCall(serverCall);
+  });
+
+  await reportAnswer(couple.bob, incoming);
+  await waitForEndReason(incoming);
+
+  expect(couple.alice.device.webRtc.latestConnection?.remoteDescription).toBeNull();
 });
 
 test('each side of a video call sends its microphone and camera', async ({ couple }) => {
@@ -80,7 +104,8 @@ test('a repeated offer is answered once', async ({ couple }) => {
 });
 
 test('an app that was killed during the ring asks for a new offer', async ({ couple }) => {
-  await exchangeDescriptions(couple);
+  const { outgoing } = await exchangeDescriptions(couple);
+  dropServerNotices(outgoing);
 
   await couple.bob.relaunch();
   const incoming = await waitForCall(couple.bob);
