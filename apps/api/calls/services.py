@@ -17,7 +17,10 @@ from subscriptions.services import require_entitlement
 
 
 def start_call(account: Account, *, call_id: UUID, pair_id: UUID, kind: CallKind) -> CallLog:
-    """Ring the partner, or answer the partner's call if that is already ringing."""
+    """Ring the partner, or answer the partner's call if that is already ringing.
+
+    A repeat of the request returns its call, for as long as that is open.
+    """
     enforce_rate_limit("call_start_per_account", account.id)
     membership = get_membership(account.id, pair_id)
     if partner_call := _answer_ringing_call(membership):
@@ -27,7 +30,11 @@ def start_call(account: Account, *, call_id: UUID, pair_id: UUID, kind: CallKind
     require_entitlement(account)
     with transaction.atomic():
         _lock_active_pair(pair_id)
-        return _answer_ringing_call(membership) or _create_call(membership, call_id, kind)
+        return (
+            _answer_ringing_call(membership)
+            or CallLog.objects.filter(id=call_id, caller=account, ended_at__isnull=True).first()
+            or _create_call(membership, call_id, kind)
+        )
 
 
 def report_ringing(account_id: UUID, call_id: UUID) -> CallLog:

@@ -10,7 +10,7 @@ from django.db import connection
 
 from calls.models import CallLog
 from calls.tasks import expire_ring
-from calls.tests.api import answer_call, start_call
+from calls.tests.api import answer_call, end_call, start_call
 from subscriptions.tests.factories import create_entitlement
 
 
@@ -56,9 +56,19 @@ def test_start_for_another_pair_is_refused(outsider, pair):
     assert start_call(outsider, pair).json()["code"] == "pair_changed"
 
 
-def test_start_with_a_used_id_leaves_that_call_open(alice, pair, call_id):
+def test_repeated_start_returns_the_call_without_a_second_ring(alice, pair, call_id, send_ring):
+    call = start_call(alice, pair, id=call_id).json()["call"]
+
+    assert (call["id"], call["status"]) == (call_id, "calling")
+    assert send_ring.call_count == 1
+
+
+def test_start_with_the_id_of_an_ended_call_leaves_the_current_one_open(alice, pair, call_id):
+    end_call(alice, call_id, "cancelled")
+    start_call(alice, pair)
+
     assert start_call(alice, pair, id=call_id).json()["code"] == "invalid_request"
-    assert CallLog.objects.get().status == "calling"
+    assert CallLog.objects.exclude(id=call_id).get().status == "calling"
 
 
 def test_start_succeeds_when_the_expiry_task_cannot_be_queued(alice, pair):

@@ -31,6 +31,11 @@ export function hasErrorCode(error: unknown, ...codes: ApiErrorCode[]): boolean 
   return error instanceof ApiError && codes.includes(error.code);
 }
 
+/** Whether the same request may succeed at once on another attempt. */
+export function isTransientError(error: unknown): boolean {
+  return hasErrorCode(error, 'network_error', 'internal_error');
+}
+
 export function isSessionError(error: unknown): boolean {
   return hasErrorCode(error, 'not_authenticated', 'session_replaced');
 }

@@ -1,5 +1,5 @@
 import { createStore } from 'zustand/vanilla';
-import { ApiError, hasErrorCode } from '../api/api-error';
+import { ApiError, hasErrorCode, isTransientError } from '../api/api-error';
 import type { SocketClient } from '../api/socket-client';
 import type { TransferState } from '../database/attachment';
 import { listPendingTransfers, type PendingTransfer } from '../database/attachment-queries';
@@ -186,8 +186,7 @@ export class TransferService {
     const { clock } = this.context.platform;
     await new Promise<void>((resolve) => clock.setTimer(resolve, getRetryDelayMs(error)));
     if (signal.aborted || hasErrorCode(error, 'rate_limited')) return;
-    const isTransient = hasErrorCode(error, 'network_error', 'internal_error');
-    if (isTransient && this.consumeAttempt(messageId)) return;
+    if (isTransientError(error) && this.consumeAttempt(messageId)) return;
 
     this.setActivity(messageId, { error });
     if (transferState === 'uploading') return this.context.messages.failUpload(messageId);

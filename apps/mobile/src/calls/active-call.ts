@@ -7,6 +7,7 @@ import type { Platform } from '../platform';
 import type { CallUiEvent, SystemCall, SystemEndReason } from '../platform/call-ui';
 import type { IceServer } from '../platform/webrtc';
 import { logError, logRejection, StoppedError } from '../utils/errors';
+import type { Mutex } from '../utils/mutex';
 import type { Unsubscribe } from '../utils/store';
 import { SECOND_MS } from '../utils/time';
 import { Timer } from '../utils/timer';
@@ -34,6 +35,8 @@ export interface CallContext {
   api: CallApi;
   signalling: Signalling;
   notices: CallNotices;
+  /** Orders start requests: a cancelled call's would fail a later call that overtook it. */
+  startMutex: Mutex;
 }
 
 function getSystemEndReason(event: CallEvent, reason: EndReason): SystemEndReason {
@@ -78,7 +81,8 @@ export class ActiveCall {
     const { callUi, callAudio } = this.context.platform;
     if (this.state.kind === 'video') void this.media.setCameraOn(true);
     try {
-      const iceServers = await this.startOnServer();
+      this.isStarting = true;
+      const iceServers = await this.context.startMutex.runExclusive(() => this.startOnServer());
       if (this.state.role === 'caller') {
         await callUi.startOutgoingCall(this.getSystemCall());
       } else {
@@ -177,7 +181,6 @@ export class ActiveCall {
     const { id, kind } = this.state;
     const { pairId } = conversation.store.getState();
     let serverId = id;
-    this.isStarting = true;
     try {
       // The server would otherwise log the previous call as failed, or join it.
       await api.flushEndings();

@@ -1,4 +1,4 @@
-import { hasErrorCode } from '../api/api-error';
+import { hasErrorCode, isTransientError } from '../api/api-error';
 import type { HttpClient } from '../api/http-client';
 import type { Schemas } from '../api/types';
 import type { Clock } from '../platform/clock';
@@ -6,6 +6,14 @@ import { RetryingTask } from '../utils/retrying-task';
 import type { EndReason } from './call-state';
 
 export type ServerCall = Schemas['Call'];
+
+/** The first request of a phone that just woke up or changed networks can be lost. */
+function retryOnce<Response>(sendRequest: () => Promise<Response>): Promise<Response> {
+  return sendRequest().catch((error: unknown) => {
+    if (!isTransientError(error)) throw error;
+    return sendRequest();
+  });
+}
 
 /** The server's side of a call: the ring, the relay credentials and the log. */
 export class CallApi {
@@ -22,17 +30,12 @@ export class CallApi {
   }
 
   startCall(body: Schemas['StartCall']): Promise<Schemas['JoinedCall']> {
-    return this.http.sendRequest('post', '/calls', { body });
+    return retryOnce(() => this.http.sendRequest('post', '/calls', { body }));
   }
 
-  /** Tries twice, because the first request of a phone that just woke up can be lost. */
   answerCall(id: string): Promise<Schemas['JoinedCall']> {
-    const sendAnswer = (): Promise<Schemas['JoinedCall']> =>
-      this.http.sendRequest('post', '/calls/{id}/answer', { pathParameters: { id } });
-    return sendAnswer().catch((error: unknown) => {
-      if (!hasErrorCode(error, 'network_error', 'internal_error')) throw error;
-      return sendAnswer();
-    });
+    const options = { pathParameters: { id } };
+    return retryOnce(() => this.http.sendRequest('post', '/calls/{id}/answer', options));
   }
 
   async reportRinging(id: string): Promise<Schemas['JoinedCall']> {

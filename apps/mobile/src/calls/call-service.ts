@@ -7,6 +7,7 @@ import type { CallKind, CallUiEvent } from '../platform/call-ui';
 import type { SubscriptionService } from '../subscription/subscription-service';
 import { logError } from '../utils/errors';
 import { EventChannel } from '../utils/event-channel';
+import { Mutex } from '../utils/mutex';
 import { RetryingTask } from '../utils/retrying-task';
 import { stopAll, type Unsubscribe } from '../utils/store';
 import { SECOND_MS } from '../utils/time';
@@ -56,7 +57,15 @@ export class CallService {
     const api = new CallApi(http, clock, (call) => this.handleCallUpdate(call));
     const signalling = new Signalling(conversation, receiver, clock);
     this.notices = new CallNotices(platform.permissions);
-    this.context = { platform, conversation, socket, api, signalling, notices: this.notices };
+    this.context = {
+      platform,
+      conversation,
+      socket,
+      api,
+      signalling,
+      notices: this.notices,
+      startMutex: new Mutex(),
+    };
     this.refreshTask = new RetryingTask('refreshCall', clock, () => this.refreshCurrentCall());
     this.historyTask = new RetryingTask('syncCallHistory', clock, () => this.syncHistory());
     this.dismissTimer = new Timer(clock, () => this.dismissCall());
@@ -72,7 +81,15 @@ export class CallService {
     if (socket.isConnected) this.refreshTask.requestRun();
   }
 
-  /** Never rejects: a refusal becomes a notice, `subscriptionRequired` or the call's ending. */
+  findOpenCall(): ActiveCall | null {
+    const { call } = this.store.getState();
+    return call?.state.phase === 'ended' ? null : call;
+  }
+
+  /**
+   * Answers the partner's call if that is ringing. Never rejects: a refusal becomes a notice,
+   * `subscriptionRequired` or the call's ending.
+   */
   async startCall(kind: CallKind): Promise<void> {
     if (!this.findOpenCall() && !(await this.checkPreconditions(kind))) return;
     const openCall = this.findOpenCall();
@@ -110,11 +127,6 @@ export class CallService {
     stopAll([this.context.api, this.context.signalling, this.refreshTask, this.historyTask]);
     this.findOpenCall()?.endCall('failed');
     this.dismissTimer.stop();
-  }
-
-  private findOpenCall(): ActiveCall | null {
-    const { call } = this.store.getState();
-    return call?.state.phase === 'ended' ? null : call;
   }
 
   private checkPartnerKey(): boolean {

@@ -1,5 +1,5 @@
 import { createStore } from 'zustand/vanilla';
-import { hasErrorCode } from '../api/api-error';
+import { hasErrorCode, isTransientError } from '../api/api-error';
 import type { Clock } from '../platform/clock';
 import { logError } from '../utils/errors';
 import { RetryingTask } from '../utils/retrying-task';
@@ -18,7 +18,7 @@ export class StepRunner {
       try {
         await runStep(this.controller.signal);
       } catch (error) {
-        if (hasErrorCode(error, 'network_error', 'internal_error', 'rate_limited')) throw error;
+        if (isTransientError(error) || hasErrorCode(error, 'rate_limited')) throw error;
         logError(name, error);
         this.store.setState({ error });
       }

@@ -1,4 +1,6 @@
+import { setTimeout } from 'node:timers/promises';
 import { describe, expect, vi } from 'vitest';
+import { createNetworkError } from '../../src/api/api-error';
 import { waitForState } from '../support';
 import {
   connectCall,
@@ -6,10 +8,13 @@ import {
   placeCall,
   ringBob,
   test,
+  waitForCall,
   waitForEndReason,
   waitForPhase,
 } from '../support/calls';
 import { FAKE_CANDIDATE, FAKE_SDP } from '../support/fakes/fake-webrtc';
+
+const SLOW_REQUEST_MS = 1000;
 
 describe('placing a call', () => {
   test('the caller hears the ringback until the answer', async ({ couple }) => {
@@ -50,6 +55,41 @@ describe('placing a call', () => {
 
     expect(bobCall.state.id).toBe(aliceCall.state.id);
     await expect.poll(() => getCallOutcomes(bob)).toEqual(['answered']);
+  });
+
+  test('a call connects when the response to its start is lost', async ({ couple }) => {
+    const { http } = couple.alice.session.account;
+    const sendRequest = http.sendRequest.bind(http);
+    let startCount = 0;
+    vi.spyOn(http, 'sendRequest').mockImplementation(async (method, path, options) => {
+      const response = await sendRequest(method, path, options);
+      if (path === '/calls' && ++startCount === 1) throw createNetworkError('no response');
+      return response;
+    });
+
+    (await connectCall(couple)).outgoing.hangUp();
+
+    await expect.poll(() => getCallOutcomes(couple.bob)).toEqual(['answered']);
+  });
+
+  test("a redial does not overtake the cancelled call's slow start", async ({ couple }) => {
+    const { alice, bob } = couple;
+    const { http } = alice.session.account;
+    const sendRequest = http.sendRequest.bind(http);
+    let startCount = 0;
+    vi.spyOn(http, 'sendRequest').mockImplementation(async (method, path, options) => {
+      if (path === '/calls' && ++startCount === 1) await setTimeout(SLOW_REQUEST_MS);
+      return sendRequest(method, path, options);
+    });
+    const firstStart = alice.chat.calls.startCall('voice');
+    await expect.poll(() => startCount).toBe(1);
+    (await waitForCall(alice)).hangUp();
+
+    const redial = await placeCall(alice);
+    await firstStart;
+
+    await expect.poll(() => getCallOutcomes(bob)).toEqual(['missed']);
+    await waitForPhase(redial, 'ringing');
   });
 
   test('a refusal by the server asks for a subscription', async ({ couple: { bob } }) => {
@@ -126,6 +166,15 @@ describe('controls', () => {
     await incoming.answerCall({ usesCamera: false });
     await waitForPhase(incoming, 'connected');
 
+    expect(couple.bob.device.webRtc.openSources).toEqual(['microphone']);
+  });
+
+  test('a video call connects without video when the camera is denied', async ({ couple }) => {
+    couple.bob.device.permissions.setStatus('camera', 'blocked');
+
+    await connectCall(couple, 'video');
+
+    expect(couple.bob.chat.calls.notices.store.getState().notice).toBe('camera');
     expect(couple.bob.device.webRtc.openSources).toEqual(['microphone']);
   });
 
