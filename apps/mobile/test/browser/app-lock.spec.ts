@@ -1,11 +1,7 @@
 import { MINUTE_MS } from '../../src/utils/time';
 import { expect, test } from '../support/browser';
-import {
-  expectMediaToArrive,
-  getCallScreen,
-  placeCall,
-  startTrial,
-} from '../support/browser/calls';
+import { startTrial } from '../support/browser/billing';
+import { expectMediaToArrive, getCallScreen, placeCall } from '../support/browser/calls';
 import { getRow, openSettings, setAuthenticationResult } from '../support/browser/settings';
 
 async function enableAppLock(phone) {

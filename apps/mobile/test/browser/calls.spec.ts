@@ -1,5 +1,6 @@
 import { CONNECT_TIMEOUT_MS } from '../../src/calls/call-state';
 import { expect, test } from '../support/browser';
+import { startTrial } from '../support/browser/billing';
 import {
   connectCall,
   expectMediaToArrive,
@@ -9,7 +10,6 @@ import {
   placeCall,
   readConnectionStats,
   ringPhone,
-  startTrial,
   waitForPushConnection,
 } from '../support/browser/calls';
 
@@ -136,6 +136,31 @@ test('the camera turns on and off in a voice call', async ({ couple: { alice, bo
   await cameraSwitch.click();
   await expect(alice.page.getByTestId('main-video')).toBeHidden();
   expect(await listLiveTrackKinds(bob)).toEqual(['audio']);
+});
+
+test("each phone plays the partner's audio and video as one stream", async ({
+  couple: { alice, bob },
+}) => {
+  await connectCall(alice, bob, 'video');
+
+  for (const { page } of [alice, bob]) {
+    const trackCounts = await page.evaluate(() =>
+      window.phone.platform.webRtc.latestConnection
+        ?.getRemoteStreams()
+        .map((stream) => stream.getTracks().length),
+    );
+    expect(trackCounts).toEqual([2]);
+  }
+});
+
+test('the speaker switch changes the audio route', async ({ couple: { alice, bob } }) => {
+  await connectCall(alice, bob, 'voice');
+
+  await alice.getByRole('switch', 'calls.speaker').click();
+
+  expect(
+    await alice.page.evaluate(() => window.phone.platform.callAudio.store.getState()),
+  ).toMatchObject({ isSpeakerOn: true });
 });
 
 test('a dragged self-view settles in the nearest corner', async ({ couple: { alice, bob } }) => {

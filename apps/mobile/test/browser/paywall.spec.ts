@@ -7,6 +7,7 @@ import {
   startTrial,
   subscribeAsAnotherAccount,
 } from '../support/browser/billing';
+import { listLiveTrackKinds, ringPhone } from '../support/browser/calls';
 import { getRow, openSettings } from '../support/browser/settings';
 
 test('a trial started from Settings shows there, and places no call', async ({
@@ -74,6 +75,22 @@ test('closing the Paywall during a purchase drops the call', async ({ couple: { 
 
   await expect(alice.getText('subscription.outcomes.unlocked')).toBeVisible();
   await expect(alice.getButton('calls.voiceCall')).toBeVisible();
+});
+
+test("a purchase that completes during the partner's ring does not answer it", async ({
+  couple: { alice, bob },
+}) => {
+  await openPaywall(alice);
+  await expect(alice.getButton('subscription.startTrial')).toBeEnabled();
+  await setStoreBehavior(alice, 'unresponsive');
+  await alice.getButton('subscription.startTrial').click();
+  await ringPhone(bob, alice, 'voice');
+
+  await setStoreBehavior(alice, 'purchased');
+  await expect(alice.getText('subscription.headline')).toBeHidden();
+
+  await alice.getButton('calls.answer').click({ trial: true });
+  expect(await listLiveTrackKinds(alice)).toEqual([]);
 });
 
 test('an unavailable store offers a retry', async ({ couple: { alice } }) => {

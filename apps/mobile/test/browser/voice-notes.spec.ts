@@ -1,5 +1,6 @@
 import { expect, test, type TestPhone } from '../support/browser';
-import { placeCall, startTrial } from '../support/browser/calls';
+import { startTrial } from '../support/browser/billing';
+import { placeCall } from '../support/browser/calls';
 import { holdMicrophone, waitForRecordedSecond } from '../support/browser/media';
 
 async function startHandsFree(phone: TestPhone) {

@@ -1,12 +1,12 @@
 import type { CallState } from '../../src/calls/call-state';
 import { MINUTE_MS } from '../../src/utils/time';
 import { expect, test, type TestPhone } from '../support/browser';
+import { startTrial } from '../support/browser/billing';
 import {
   expectMediaToArrive,
   getCallScreen,
   getSystemCallScreen,
   placeCall,
-  startTrial,
 } from '../support/browser/calls';
 
 /** States that pass too quickly to be captured when they really occur. */

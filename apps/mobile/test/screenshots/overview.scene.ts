@@ -1,6 +1,7 @@
 import { MINUTE_MS } from '../../src/utils/time';
 import { expect, test } from '../support/browser';
-import { placeCall, startTrial } from '../support/browser/calls';
+import { startTrial } from '../support/browser/billing';
+import { placeCall } from '../support/browser/calls';
 import {
   getMessage,
   markVerified,

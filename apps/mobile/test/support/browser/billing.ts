@@ -1,3 +1,4 @@
+import { expect } from '@playwright/test';
 import type { StoreBehavior } from '../../../dev/stand-ins/fake-billing';
 import { createTestLogin } from '../../../dev/test-logins';
 import type { TestPhone } from './test-phone';
@@ -11,8 +12,8 @@ export async function openPaywall(phone: TestPhone): Promise<void> {
 }
 
 /** Subscribes through the services, without the Paywall. */
-export async function startTrial(phone: TestPhone): Promise<void> {
-  await phone.page.evaluate(() => window.phone.session.subscription.purchase());
+export async function startTrial({ page }: TestPhone): Promise<void> {
+  expect(await page.evaluate(() => window.phone.session.subscription.purchase())).toBe('unlocked');
 }
 
 /** Cancels in the store, and returns to the app. */

@@ -1,5 +1,6 @@
 import { expect, type Locator } from '@playwright/test';
 import type { CallKind } from '../../../src/platform/call-ui';
+import { startTrial } from './billing';
 import type { TestPhone } from './test-phone';
 
 type MediaKind = 'audio' | 'video';
@@ -41,10 +42,6 @@ export async function expectMediaToArrive(phones: TestPhone[], kinds: MediaKind[
       await expect.poll(readCount).toBeGreaterThan((await readCount()) + 3);
     }
   }
-}
-
-export async function startTrial({ page }: TestPhone): Promise<void> {
-  expect(await page.evaluate(() => window.phone.session.subscription.purchase())).toBe('unlocked');
 }
 
 export async function placeCall(phone: TestPhone, kind: CallKind): Promise<void> {
