@@ -112,6 +112,8 @@ class Batch:
                 outcome.used_bytes += get_stored_size(envelope)
 
             outcome.results.append(result)
+            if envelope.kind is EnvelopeKind.MESSAGE:
+                outcome.needs_push |= not sender.has_partner_received(envelope.sequence_number)
 
     def _add_row(
         self, envelope: OutgoingEnvelope, sender: Participant, unsend_target_id: UUID | None

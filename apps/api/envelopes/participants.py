@@ -26,10 +26,13 @@ class Participant:
 
     def has_sent(self, sequence_number: int) -> bool:
         """Return whether the envelope was accepted before, even if it has been deleted since."""
-        return sequence_number <= (self.last_sequence_number or 0) or (
-            self.key_id == self.partner_cursor_key_id
-            and sequence_number <= (self.partner_cursor_sequence_number or 0)
-        )
+        is_stored = sequence_number <= (self.last_sequence_number or 0)
+        return is_stored or self.has_partner_received(sequence_number)
+
+    def has_partner_received(self, sequence_number: int) -> bool:
+        """Return whether the cursor that the partner last reported has reached the envelope."""
+        is_same_key = self.key_id == self.partner_cursor_key_id
+        return is_same_key and sequence_number <= (self.partner_cursor_sequence_number or 0)
 
 
 # Built once, because resolving these joins costs more than running the query.

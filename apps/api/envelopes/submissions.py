@@ -34,6 +34,8 @@ class Outcome:
     results: list[SendResult] = field(default_factory=list)
     # What the recipient has yet to get: every accepted envelope that is not a duplicate.
     new_envelopes: list[Envelope] = field(default_factory=list)
+    # Also set for a duplicate, because the process that stored it may have died before its push.
+    needs_push: bool = False
     error: ApiError | None = None
 
 

@@ -6,7 +6,7 @@ from core.error_handlers import convert_exception
 from core.errors import ApiError, ErrorCode
 from envelopes.announcer import MessageAnnouncer
 from envelopes.mapping import build_payload
-from envelopes.models import Envelope, EnvelopeKind
+from envelopes.models import Envelope
 from envelopes.payloads import NewEnvelopesEvent, SendResponse, SyncRequest
 from envelopes.quota import is_within_quota, measure_used_bytes
 from envelopes.submissions import Outcome, Submission, parse_send, parse_unsend
@@ -72,6 +72,8 @@ class EnvelopeHandlers:
         connection.account.bucket.charge_cost(costs.compute_write_cost(submission, outcome))
         if outcome.recipient_id and outcome.new_envelopes:
             await self._deliver_envelopes(outcome.recipient_id, outcome.new_envelopes)
+        if outcome.recipient_id and outcome.needs_push:
+            self._announcer.add_recipient(outcome.recipient_id)
         return outcome
 
     async def _get_used_bytes(self, connection: Connection, submission: Submission) -> int:
@@ -86,5 +88,3 @@ class EnvelopeHandlers:
     async def _deliver_envelopes(self, recipient_id: UUID, rows: list[Envelope]) -> None:
         event = NewEnvelopesEvent(envelopes=[build_payload(row) for row in rows])
         await self._registry.emit_to_account(recipient_id, "envelope:new", event.dump_data())
-        if any(row.kind == EnvelopeKind.MESSAGE for row in rows):
-            self._announcer.add_recipient(recipient_id)

@@ -3,10 +3,11 @@ from unittest.mock import patch
 import pytest
 from django.utils import translation
 
+from envelopes.announcer import MessageAnnouncer
 from push.payloads import get_message_text
 from push.tasks import send_message_pushes
 from push.tests.actions import ALERT_TOKEN, announce_message, register_apns_token
-from testing.envelopes import build_envelope
+from testing.envelopes import build_cursor, build_envelope
 from testing.waiting import wait_until
 
 SENDER_TOKEN = "d4" * 32
@@ -27,6 +28,32 @@ def test_message_is_pushed_to_a_recipient_that_appears_connected(alice, bob, pai
 
     wait_until(lambda: apns.requests)
     assert [request.device_token for request in apns.requests] == [ALERT_TOKEN]
+
+
+def send_without_push(socket, envelope):
+    with patch.object(MessageAnnouncer, "add_recipient"):
+        socket.send(envelope)
+
+
+def test_resent_message_is_pushed(alice, pair, apns, connect, server):
+    socket, message = connect(alice), build_envelope(pair, 1)
+    send_without_push(socket, message)
+
+    socket.send(message)
+    server.stop()
+
+    assert len(apns.requests) == 1
+
+
+def test_resent_message_that_was_received_is_not_pushed(alice, bob, pair, apns, connect, server):
+    socket, message = connect(alice), build_envelope(pair, 1)
+    send_without_push(socket, message)
+    connect(bob).sync(pair, build_cursor(1))
+
+    socket.send(message)
+    server.stop()
+
+    assert apns.requests == []
 
 
 def test_other_envelope_kinds_cause_no_push(alice, bob, pair, apns, connect, server):
