@@ -1,10 +1,14 @@
-import { test } from '../support/browser';
+import { test, type TestPhone } from '../support/browser';
 import {
   openApprovalSheet,
   replacePhone,
   verifyFromApprovalSheet,
 } from '../support/browser/history';
 import { renderPhoto, sendFromLibrary, waitForTransfers } from '../support/browser/media';
+
+async function setFreeSpace({ page }: TestPhone, byteCount: number) {
+  await page.evaluate((value) => (window.phone.platform.files.freeSpace = value), byteCount);
+}
 
 test('history transfer', async ({ couple: { alice, bob }, createPhone }) => {
   await sendFromLibrary(alice, [await renderPhoto(alice, 'sunset')], 'Wish you were here');
@@ -41,7 +45,28 @@ test('history transfer', async ({ couple: { alice, bob }, createPhone }) => {
   await newPhone.getText('history.damaged').waitFor();
   await newPhone.capture('damaged');
 
+  await setFreeSpace(newPhone, 0);
+  await newPhone.getButton('common.retry').click();
+  await newPhone.getText('media.errors.diskFull').waitFor();
+  await newPhone.capture('disk-full');
+
+  await setFreeSpace(newPhone, Infinity);
   await newPhone.getButton('common.retry').click();
   await newPhone.getText('history.ended.completed').waitFor();
   await newPhone.capture('completed');
+});
+
+test('declined and stopped', async ({ couple: { alice, bob } }) => {
+  await bob.page.evaluate(() => window.phone.chat.history.requestHistory());
+  await openApprovalSheet(alice);
+  await alice.getButton('history.decline').click();
+  await bob.getText('history.ended.declined', { name: alice.login.name }).waitFor();
+  await bob.capture('declined');
+
+  await bob.page.evaluate(() =>
+    window.phone.chat.conversation.updateRecord({
+      historyImport: { status: 'ended', reason: 'cancelled' },
+    }),
+  );
+  await bob.capture('stopped');
 });
