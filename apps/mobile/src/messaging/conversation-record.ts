@@ -48,6 +48,8 @@ export interface ConversationRecord extends ChainState, HistoryState {
   isPartnerVerified: boolean;
   /** This phone may have missed an unsend notice, so it accepts the partner's next list. */
   expectsUnsentMessages: boolean;
+  /** An unsend failed, so the partner keeps the message. Set until the user has been told. */
+  hasRefusedUnsend?: boolean;
 
   lastSequenceNumber: number;
   cursor: Cursor | null;

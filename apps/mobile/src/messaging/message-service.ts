@@ -104,6 +104,10 @@ export class MessageService {
     return this.runAction((transaction) => requestUnsend(transaction, messageId));
   }
 
+  dismissRefusedUnsend(): Promise<void> {
+    return this.conversation.updateRecord({ hasRefusedUnsend: false });
+  }
+
   /** Deletes the message from this phone only. One that was never transmitted is not sent. */
   deleteForMe(messageId: string): Promise<void> {
     return this.runOutboxChange(async (transaction) => {

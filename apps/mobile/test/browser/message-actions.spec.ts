@@ -126,7 +126,11 @@ test('a refused unsend is reported until the user dismisses it', async ({
   await advanceClocks(UNSEND_WINDOW_MS);
   await alice.setOffline(false);
 
-  await expect(alice.getByRole('dialog', 'chat.unsendRefusedTitle')).toBeVisible();
+  const sheet = alice.getByRole('dialog', 'chat.unsendRefusedTitle');
+  await expect(sheet).toBeVisible();
+  await alice.launch();
+  await sheet.getByText(alice.t('common.close')).click();
+  await expect(sheet).toBeHidden();
 });
 
 test('a message that cannot be saved stays in the composer', async ({ couple: { alice } }) => {

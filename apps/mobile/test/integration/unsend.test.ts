@@ -1,7 +1,7 @@
-import { expect, vi } from 'vitest';
+import { expect } from 'vitest';
 import { enqueuePayload } from '../../src/messaging/sending/outbox';
 import { MINUTE_MS } from '../../src/utils/time';
-import { test } from '../support';
+import { test, waitForState } from '../support';
 import {
   deliverText,
   getRecord,
@@ -64,8 +64,6 @@ test('an unsend that overtakes delivery ends the same on both phones', async ({ 
 
 test('a late unsend is refused, restored and reported', async ({ couple, environment }) => {
   const { alice, bob } = couple;
-  const onRefused = vi.fn();
-  alice.chat.delivery.sender.unsendRefused.subscribe(onRefused);
   const id = await deliverText(alice, TEXT);
   alice.setOffline(true);
   await alice.chat.messages.unsendMessage(id);
@@ -75,7 +73,20 @@ test('a late unsend is refused, restored and reported', async ({ couple, environ
   await waitUntilSettled(alice, bob);
 
   expect([alice.getTexts(), bob.getTexts()]).toEqual([[TEXT], [TEXT]]);
-  expect(onRefused).toHaveBeenCalledOnce();
+  expect(getRecord(alice).hasRefusedUnsend).toBe(true);
+});
+
+test('an unsend that is queued when the pair ends is reported', async ({ couple }) => {
+  const { alice, bob } = couple;
+  const id = await deliverText(alice, TEXT);
+  alice.setOffline(true);
+  await alice.chat.messages.unsendMessage(id);
+
+  await bob.session.pairing.leavePair();
+  alice.setOffline(false);
+  await waitForState(alice.chat.conversation.store, (record) => record.hasEnded);
+
+  expect(getRecord(alice).hasRefusedUnsend).toBe(true);
 });
 
 test('a list of unsends is ignored without a key change', async ({ couple: { alice, bob } }) => {

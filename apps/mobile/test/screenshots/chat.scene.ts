@@ -82,8 +82,15 @@ test('message states', async ({ couple: { alice, bob } }) => {
   await expect(getMessage(alice, 'In the tunnel')).toBeInViewport();
   await alice.capture('offline');
 
-  await alice.page.evaluate(() => window.phone.chat.delivery.sender.unsendRefused.emit());
+  await alice.page.evaluate(() =>
+    window.phone.chat.conversation.updateRecord({ hasRefusedUnsend: true }),
+  );
   await alice.capture('unsend-refused');
+
+  await bob.page.evaluate(() => window.phone.session.pairing.leavePair());
+  await alice.setOffline(false);
+  await alice.page.waitForFunction(() => window.phone.chat.conversation.store.getState().hasEnded);
+  await alice.capture('unsend-refused-after-end');
 });
 
 test('unread messages', async ({ couple: { alice } }) => {

@@ -1,4 +1,5 @@
 import type { Expiration, OutgoingEnvelope } from '../../api/types';
+import { findMessageRow } from '../../database/message-reads';
 import { updateMessage } from '../../database/message-writes';
 import type { Database } from '../../database/schema';
 import { buildSortKey } from '../../database/sort-key';
@@ -136,6 +137,14 @@ export async function deleteRows(database: Database, rows: readonly OutboxRow[])
   await database.deleteFrom('outbox').where('id', 'in', ids).execute();
 }
 
+async function undoUnsend(transaction: Transaction, messageId: string): Promise<void> {
+  const { database } = transaction;
+  await updateMessage(database, messageId, { isUnsending: 0 });
+  // A message that returns as "Not sent" needs no warning that the partner can see it.
+  const message = await findMessageRow(database, messageId);
+  if (message?.state !== 'failed') transaction.updateRecord({ hasRefusedUnsend: true });
+}
+
 /** Deletes rows that cannot be sent. Their messages show as failed, and an unsend is undone. */
 export async function failRows(
   transaction: Transaction,
@@ -145,7 +154,7 @@ export async function failRows(
   transaction.hasOutboxChanges = true;
   await deleteRows(database, rows);
   for (const { id, item, messageId } of rows) {
-    if (item.type === 'unsend') await updateMessage(database, item.messageId, { isUnsending: 0 });
+    if (item.type === 'unsend') await undoUnsend(transaction, item.messageId);
     if (!messageId) continue;
     await database
       .updateTable('messages')

@@ -4,7 +4,6 @@ import type { Schemas } from '../../api/types';
 import { findMessageRow } from '../../database/message-reads';
 import { eraseMessageContent, updateMessage } from '../../database/message-writes';
 import { QUEUED_SORT_PREFIX } from '../../database/sort-key';
-import { EventChannel } from '../../utils/event-channel';
 import type { Conversation } from '../conversation';
 import { getEnvelopePosition } from '../envelope-position';
 import type { Transaction } from '../transaction';
@@ -47,9 +46,6 @@ async function applyAcknowledgement(
 
 /** Transmits the outbox in order, with one request in flight. */
 export class Sender {
-  /** The server refused an unsend, and the message is visible again unless it has expired. */
-  readonly unsendRefused = new EventChannel();
-
   constructor(
     private readonly conversation: Conversation,
     private readonly socket: SocketClient,
@@ -77,15 +73,8 @@ export class Sender {
       if (refusedRow) await failRows(transaction, [refusedRow]);
     });
 
-    if (refusedRow?.item.type === 'unsend') await this.reportRefusal(refusedRow.item.messageId);
     if (error && !refusedRow) throw error;
     return true;
-  }
-
-  /** A message that returns as "Not sent" needs no warning that the partner can see it. */
-  private async reportRefusal(messageId: string): Promise<void> {
-    const message = await findMessageRow(this.conversation.database, messageId);
-    if (message?.state !== 'failed') this.unsendRefused.emit();
   }
 
   private async transmitBatch(batch: readonly EncryptedRow[]): Promise<Schemas['SendResponse']> {

@@ -1,23 +1,31 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NoticeSheet } from '../../components';
-import { useChat, usePartner } from '../../hooks';
+import { useChat, useConversation, usePartner } from '../../hooks';
+import { logRejection } from '../../utils/errors';
 
 /** A sheet instead of a toast, because the refusal can arrive while nobody looks at the phone. */
 export function UnsendRefusedSheet(): ReactElement {
   const { t } = useTranslation();
-  const { unsendRefused } = useChat().delivery.sender;
+  const { messages } = useChat();
   const { name } = usePartner();
-  const [isOpen, setIsOpen] = useState(false);
+  const hasRefusedUnsend = useConversation((record) => record.hasRefusedUnsend === true);
+  const hasEnded = useConversation((record) => record.hasEnded);
+  // Closes the sheet even when the dismissal cannot be saved.
+  const [isDismissing, setIsDismissing] = useState(false);
 
-  useEffect(() => unsendRefused.subscribe(() => setIsOpen(true)), [unsendRefused]);
+  async function dismissSheet(): Promise<void> {
+    setIsDismissing(true);
+    await messages.dismissRefusedUnsend();
+    setIsDismissing(false);
+  }
 
   return (
     <NoticeSheet
-      isOpen={isOpen}
+      isOpen={hasRefusedUnsend && !isDismissing}
       title={t('chat.unsendRefusedTitle')}
-      description={t('chat.unsendRefused', { name })}
-      onClose={() => setIsOpen(false)}
+      description={t(hasEnded ? 'chat.unsendRefusedAfterEnd' : 'chat.unsendRefused', { name })}
+      onClose={() => logRejection('dismissRefusedUnsend', dismissSheet())}
     />
   );
 }
