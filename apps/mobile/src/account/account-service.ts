@@ -42,6 +42,8 @@ export class AccountService {
   private readonly storage: AccountStorage;
   private readonly anonymousHttp: HttpClient;
   private readonly mutex = new Mutex();
+  /** The account that `signOutReason` is about. */
+  private rejectedAccountId: string | undefined;
 
   constructor(private readonly platform: Platform) {
     this.storage = new AccountStorage(platform.secureStorage, platform.databaseStorage);
@@ -68,6 +70,14 @@ export class AccountService {
     return this.mutex.runExclusive(async () => {
       const session = await this.storage.loadSession();
       await this.endSession(session?.accountId);
+    });
+  }
+
+  /** Erases the data that stayed on this phone when the server ended its session. */
+  eraseRejectedAccount(): Promise<void> {
+    return this.mutex.runExclusive(async () => {
+      await this.endSession(this.rejectedAccountId);
+      this.dismissSignOutReason();
     });
   }
 
@@ -161,12 +171,13 @@ export class AccountService {
   }
 
   private endRejectedSession(token: string, error: ApiError): Promise<void> {
-    return this.runSignedIn(async ({ credentials }) => {
+    return this.runSignedIn(async ({ accountId, credentials }) => {
       if (credentials.token !== token) return;
       const signOutReason = error.code === 'session_replaced' ? 'replaced' : 'revoked';
       const session = await this.storage.loadSession();
       if (session?.isDeleting && signOutReason === 'revoked')
         return this.endSession(session.accountId);
+      this.rejectedAccountId = accountId;
       await this.closeAccount({ status: 'signedOut', signOutReason });
       await this.storage.removeSession();
     });

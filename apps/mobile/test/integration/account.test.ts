@@ -48,6 +48,17 @@ describe('signing out', () => {
   });
 });
 
+test('a replaced phone can erase its data without signing in', async ({ couple, environment }) => {
+  const { alice } = couple;
+  await environment.createSignedInClient('Alice', alice.login.email);
+  await waitForState(alice.services.account.store, (state) => state.signOutReason);
+
+  await alice.services.account.eraseRejectedAccount();
+
+  expect(alice.device.databaseStorage.files.size).toBe(0);
+  expect(alice.device.secureStorage.items.size).toBe(0);
+});
+
 test('an account deletion whose response is lost still erases the phone', async ({ couple }) => {
   const { alice, bob } = couple;
   await waitUntilSettled(alice, bob);

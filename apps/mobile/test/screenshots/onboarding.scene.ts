@@ -92,6 +92,9 @@ test('session replaced', async ({ createPhone }) => {
   await (await createPhone('Sam', phone.login.email)).signIn();
   await expect(phone.getText('onboarding.replaced.title')).toBeVisible();
   await phone.capture('session-replaced');
+
+  await phone.getButton('onboarding.storage.erase').click();
+  await phone.capture('session-replaced-erase');
 });
 
 test('launch and storage error', async ({ createPhone }) => {

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, EmptyState, ScrollScreen } from '../../components';
 import { useServices } from '../../hooks';
+import { EraseButton } from './EraseButton';
 
 export function SessionReplacedScreen(): ReactElement {
   const { t } = useTranslation();
@@ -11,10 +12,16 @@ export function SessionReplacedScreen(): ReactElement {
     <ScrollScreen
       hasMargins={false}
       footer={
-        <Button
-          label={t('onboarding.replaced.signIn')}
-          onPress={() => account.dismissSignOutReason()}
-        />
+        <>
+          <Button
+            label={t('onboarding.replaced.signIn')}
+            onPress={() => account.dismissSignOutReason()}
+          />
+          <EraseButton
+            warning={t('onboarding.replaced.eraseBody')}
+            onConfirm={() => account.eraseRejectedAccount()}
+          />
+        </>
       }
     >
       <EmptyState
