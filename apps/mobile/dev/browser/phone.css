@@ -61,15 +61,21 @@ body {
 }
 
 .system-bars {
-  z-index: 100;
+  /* Unlike `fixed`, this makes no stacking context, so each bar blends with the app by itself. */
+  position: absolute;
   justify-content: space-between;
   color: #fff;
-  /* react-native-web ignores StatusBar, so the bars invert whatever is under them. */
-  mix-blend-mode: difference;
   pointer-events: none;
 }
 
-.lock-screen ~ .system-bars {
+.system-bars > * {
+  z-index: 100;
+  /* react-native-web ignores StatusBar, so the bars invert whatever is under them. */
+  mix-blend-mode: difference;
+}
+
+.lock-screen ~ .system-bars > *,
+body:has([data-testid='call-bar']) .status-bar {
   mix-blend-mode: normal;
 }
 

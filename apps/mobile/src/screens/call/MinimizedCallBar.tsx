@@ -30,7 +30,10 @@ export function MinimizedCallBar({ call }: { call: ActiveCall }): ReactElement {
   const { isMuted, isCameraOn } = useStore(call.media.store);
   const hasEnded = state.phase === 'ended';
   return (
-    <View style={[styles.bar, hasEnded && styles.endedBar, { paddingTop: insets.top }]}>
+    <View
+      testID="call-bar"
+      style={[styles.bar, hasEnded && styles.endedBar, { paddingTop: insets.top }]}
+    >
       <StatusBar barStyle="light-content" />
       <Touchable onPress={() => calls.setMinimized(false)} style={styles.content}>
         <Icon icon={isCameraOn ? Video : Phone} size={iconSizes.md} color="white" />
