@@ -32,7 +32,10 @@ export type Signal = z.infer<typeof signalSchema>;
 
 export interface SignalChannel {
   sendSignal(signal: Signal): void;
-  /** First delivers the signals that arrived before this subscription. */
+  /**
+   * First delivers the signals that arrived before this subscription. Unsubscribing drops the call's
+   * signals that are not yet in the outbox, where they would delay the next call's offer.
+   */
   subscribe(listener: (signal: Signal) => void): Unsubscribe;
 }
 
@@ -46,7 +49,7 @@ export class Signalling {
   private readonly unsubscribe: Unsubscribe;
   private readonly sendTask: RetryingTask;
   private readonly listeners = new Map<string, (signal: Signal) => void>();
-  private readonly outgoingSignals: AddressedSignal[] = [];
+  private readonly outgoingSignals = new Set<AddressedSignal>();
   private bufferedSignals: AddressedSignal[] = [];
 
   constructor(
@@ -65,13 +68,13 @@ export class Signalling {
   openChannel(callId: string): SignalChannel {
     return {
       sendSignal: (signal) => {
-        this.outgoingSignals.push({ callId, signal });
+        this.outgoingSignals.add({ callId, signal });
         this.sendTask.requestRun();
       },
       subscribe: (listener) => {
         this.listeners.set(callId, listener);
         for (const buffered of this.bufferedSignals.splice(0)) this.deliverSignal(buffered);
-        return () => this.listeners.delete(callId);
+        return () => this.closeChannel(callId);
       },
     };
   }
@@ -79,6 +82,13 @@ export class Signalling {
   stop(): void {
     this.unsubscribe();
     this.sendTask.stop();
+  }
+
+  private closeChannel(callId: string): void {
+    this.listeners.delete(callId);
+    for (const outgoing of this.outgoingSignals) {
+      if (outgoing.callId === callId) this.outgoingSignals.delete(outgoing);
+    }
   }
 
   private deliverSignal(received: AddressedSignal): void {
@@ -89,16 +99,16 @@ export class Signalling {
 
   /** A burst of candidates shares one transaction, and never queues ahead of an answer's send. */
   private async enqueueSignals(): Promise<void> {
-    if (this.outgoingSignals.length === 0) return;
-    const enqueuedCount = await this.conversation.runTransaction(async (transaction) => {
+    if (this.outgoingSignals.size === 0) return;
+    const enqueuedSignals = await this.conversation.runTransaction(async (transaction) => {
       const signals = [...this.outgoingSignals];
       for (const { callId, signal } of signals) {
         await enqueuePayload(transaction, { type: 'callSignal', callId, signal });
       }
       // Encrypting here saves the sender a disk sync before it transmits.
       await prepareBatch(transaction, this.conversation.getSessionKey());
-      return signals.length;
+      return signals;
     });
-    this.outgoingSignals.splice(0, enqueuedCount);
+    for (const enqueued of enqueuedSignals) this.outgoingSignals.delete(enqueued);
   }
 }

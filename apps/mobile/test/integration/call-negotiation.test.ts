@@ -3,6 +3,7 @@ import type { ActiveCall } from '../../src/calls/active-call';
 import type { TestClient } from '../support';
 import {
   connectCall,
+  placeCall,
   recordSignals,
   ringBob,
   sendSignal,
@@ -12,6 +13,7 @@ import {
   waitForPhase,
 } from '../support/calls';
 import { FAKE_SDP } from '../support/fakes/fake-webrtc';
+import { waitUntilSettled } from '../support/messaging-steps';
 import type { Couple } from '../support/test-environment';
 
 /** Resolves when Bob's phone rings and Alice has received its session description. */
@@ -101,6 +103,20 @@ test('a repeated offer is answered once', async ({ couple }) => {
   await expect
     .poll(() => bobSignals.filter(({ type }) => type === 'answer'))
     .toMatchObject([{ offerNumber: 1 }, { offerNumber: 2 }]);
+});
+
+test("a cancelled call's waiting signals are not sent", async ({ couple: { alice, bob } }) => {
+  const aliceSignals = recordSignals(bob);
+
+  // An open transaction keeps the signals out of the outbox.
+  await alice.chat.conversation.runTransaction(async () => {
+    const call = await placeCall(alice);
+    await expect.poll(() => alice.device.webRtc.latestConnection?.localDescription).toBeTruthy();
+    call.hangUp();
+  });
+  await waitUntilSettled(alice, bob);
+
+  expect(aliceSignals).toEqual([]);
 });
 
 test('an app that was killed during the ring asks for a new offer', async ({ couple }) => {
