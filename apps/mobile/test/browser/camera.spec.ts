@@ -29,6 +29,18 @@ test('a retaken photo is sent with the caption typed before', async ({
   await expect(bob.page.getByTestId('full-image')).toHaveCount(1);
 });
 
+test('the shutter is disabled until the other camera has opened', async ({ couple: { alice } }) => {
+  await alice.getButton('media.camera').click();
+  await expect(alice.getButton('media.takePhoto')).toBeEnabled();
+  await alice.page.evaluate(() => {
+    navigator.mediaDevices.getUserMedia = () => Promise.withResolvers().promise;
+  });
+
+  await alice.getButton('media.switchCamera').click();
+
+  await expect(alice.getButton('media.takePhoto')).toBeDisabled();
+});
+
 test('a video stops at three minutes and arrives playable', async ({
   couple: { alice, bob },
   advanceClocks,

@@ -61,6 +61,8 @@ export function BrowserCameraView({
 
   return (
     <VideoElement
+      // A new element, because the previous stream can still report that it plays.
+      key={`${mode}/${facing}`}
       ref={videoRef}
       style={style}
       objectFit="contain"

@@ -39,13 +39,16 @@ export function CameraView({
   const cameraRef = useRef<CameraRef>(null);
   const recordingRef = useRef<Promise<VideoRecording>>(null);
   const [hasStarted, setHasStarted] = useState(false);
+  const [appliedConfiguration, setAppliedConfiguration] = useState<string | null>(null);
+  const configuration = `${mode}/${facing}`;
+  const isReady = hasStarted && appliedConfiguration === configuration;
   const hasFlash = (mode === 'image' ? device?.hasFlash : device?.hasTorch) ?? false;
-  const isTorchOn = mode === 'video' && isFlashOn && hasFlash && hasStarted;
+  const isTorchOn = mode === 'video' && isFlashOn && hasFlash && isReady;
 
   const reportReady = useEffectEvent(onReady);
   useEffect(() => {
-    if (hasStarted) reportReady({ hasFlash });
-  }, [hasStarted, hasFlash]);
+    if (isReady) reportReady({ hasFlash });
+  }, [isReady, hasFlash]);
 
   // The `torchMode` prop reports a refusal through `onError`, which would close the camera.
   useEffect(() => {
@@ -79,6 +82,7 @@ export function CameraView({
       resizeMode="contain"
       enableNativeZoomGesture
       enableNativeTapToFocusGesture
+      onConfigured={() => setAppliedConfiguration(configuration)}
       onStarted={() => setHasStarted(true)}
       onError={onError}
     />

@@ -60,6 +60,19 @@ describe('the camera', () => {
     expect(capturePhotoToFile).toHaveBeenCalledWith({ flashMode }, {});
   });
 
+  it('is ready after a switch only once the other camera is configured', async () => {
+    const onReady = jest.fn();
+    await render(<CameraView mode="image" facing="back" onReady={onReady} />);
+    await act(async () => Camera.mock.lastCall[0].onConfigured());
+    await act(async () => Camera.mock.lastCall[0].onStarted());
+
+    await screen.rerender(<CameraView mode="image" facing="front" onReady={onReady} />);
+    expect(onReady.mock.calls).toEqual([[{ hasFlash: true }]]);
+    await act(async () => Camera.mock.lastCall[0].onConfigured());
+
+    expect(onReady).toHaveBeenLastCalledWith({ hasFlash: false });
+  });
+
   it('delivers a video that the recorder ends at its limit', async () => {
     const createRecorder = jest.fn(async () => ({
       startRecording: async (onFinished) => onFinished(),

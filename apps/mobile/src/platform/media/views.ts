@@ -21,7 +21,7 @@ export interface CameraViewProps {
   isFlashOn: boolean;
   /** In bits per second. */
   videoBitRate: number;
-  /** Called when the camera can capture, and again when its capabilities change. */
+  /** Called when the camera can capture, which it cannot just after `mode` or `facing` changes. */
   onReady: (capabilities: { hasFlash: boolean }) => void;
   onError: (error: unknown) => void;
 }

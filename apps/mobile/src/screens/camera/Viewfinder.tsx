@@ -24,6 +24,10 @@ const RECORDING_LIMITS = { maxDurationMs: MAX_VIDEO_DURATION_MS, maxSize: MAX_RE
 
 export type CameraSettings = Pick<CameraViewProps, 'mode' | 'facing' | 'isFlashOn'>;
 
+interface ReadyCamera extends Pick<CameraSettings, 'mode' | 'facing'> {
+  hasFlash: boolean;
+}
+
 interface ViewfinderProps {
   settings: CameraSettings;
   isRecording: boolean;
@@ -46,8 +50,9 @@ export function Viewfinder({
   const { CameraView, haptics } = useServices().platform;
   const { requestPermission, permissionSheet } = usePermissionRequest();
   const cameraRef = useRef<CameraHandle>(null);
-  const [capabilities, setCapabilities] = useState<{ hasFlash: boolean } | null>(null);
+  const [readyCamera, setReadyCamera] = useState<ReadyCamera | null>(null);
   const { mode, facing, isFlashOn } = settings;
+  const isReady = readyCamera?.mode === mode && readyCamera.facing === facing;
 
   async function captureMedia(): Promise<void> {
     const camera = cameraRef.current;
@@ -78,7 +83,7 @@ export function Viewfinder({
   return (
     <Screen style={styles.screen}>
       <Header leading="close">
-        {capabilities?.hasFlash && (
+        {readyCamera?.hasFlash && (
           <IconButton
             role="switch"
             aria-checked={isFlashOn}
@@ -95,7 +100,7 @@ export function Viewfinder({
           ref={cameraRef}
           style={StyleSheet.absoluteFill}
           videoBitRate={VIDEO_BIT_RATE}
-          onReady={setCapabilities}
+          onReady={({ hasFlash }) => setReadyCamera({ mode, facing, hasFlash })}
           onError={onError}
         />
       </View>
@@ -113,7 +118,7 @@ export function Viewfinder({
         <ShutterButton
           mode={mode}
           isRecording={isRecording}
-          disabled={!capabilities || (capturing.isPending && !isRecording)}
+          disabled={!isReady || (capturing.isPending && !isRecording)}
           onPress={isRecording ? stopRecording : capturing.run}
         />
         {!isRecording && (
