@@ -23,6 +23,14 @@ async function scrollList({ page }: TestPhone, distance: number) {
   await page.mouse.wheel(0, distance);
 }
 
+/** Retries, because FlashList keeps scrolling to the end for 100 ms after it mounts. */
+async function scrollAwayFromEnd(phone: TestPhone, distance: number) {
+  await expect(async () => {
+    await scrollList(phone, -distance);
+    await expect(phone.getButton('chat.jumpToLatest')).toBeVisible({ timeout: 2000 });
+  }).toPass();
+}
+
 /** Every render of a bubble formats its time, so the formatted times identify those bubbles. */
 function recordRenderedTimes({ page }: TestPhone) {
   return page.evaluateHandle(() => {
@@ -107,8 +115,7 @@ test('a message that arrives during scrollback is counted and stays unread', asy
 }) => {
   await seedMessages(alice, buildNotes(45));
   await getMessage(alice, 'Note 44.').hover();
-  await scrollList(alice, -600);
-  await expect(alice.getButton('chat.jumpToLatest')).toBeVisible();
+  await scrollAwayFromEnd(alice, 600);
 
   await bob.sendText('Are you there?');
   await expect(bob.page.getByTestId('tick-delivered')).toBeVisible();
@@ -155,8 +162,7 @@ test('sending during scrollback shows the sent message', async ({ couple: { alic
   await seedMessages(alice, buildNotes(45));
   await alice.setOffline(true);
   await getMessage(alice, 'Note 44.').hover();
-  await scrollList(alice, -900);
-  await expect(alice.getButton('chat.jumpToLatest')).toBeVisible();
+  await scrollAwayFromEnd(alice, 900);
 
   await sendFromComposer(alice, 'Found it');
 
