@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NoticeSheet } from '../../components';
-import { useChat, useConversation, usePartner } from '../../hooks';
+import { useChat, useConversation, useHasEnded, usePartner } from '../../hooks';
 import { logRejection } from '../../utils/errors';
 
 /** A sheet instead of a toast, because the refusal can arrive while nobody looks at the phone. */
@@ -10,7 +10,7 @@ export function UnsendRefusedSheet(): ReactElement {
   const { messages } = useChat();
   const { name } = usePartner();
   const hasRefusedUnsend = useConversation((record) => record.hasRefusedUnsend === true);
-  const hasEnded = useConversation((record) => record.hasEnded);
+  const hasEnded = useHasEnded();
   // Closes the sheet even when the dismissal cannot be saved.
   const [isDismissing, setIsDismissing] = useState(false);
 
