@@ -42,7 +42,7 @@ test('the callee captures and gathers nothing before answering', async ({ couple
   });
 });
 
-test("the server's word does not answer for the callee", async ({ couple }) => {
+test('an answered status from the server does not answer for the callee', async ({ couple }) => {
   const { outgoing, incoming } = await exchangeDescriptions(couple);
 
   await reportAnswer(couple.bob, incoming);
@@ -68,7 +68,7 @@ test("a call connects when the server's notice of the answer is lost", async ({ 
   await expect.poll(() => outgoing.state.phase).toBe('connected');
 });
 
-test('a late notice of the answer leaves the closed connection alone', async ({ couple }) => {
+test('a late notice of the answer does not use the closed connection', async ({ couple }) => {
   const { outgoing, incoming } = await exchangeDescriptions(couple);
   const applyServerCall = outgoing.applyServerCall.bind(outgoing);
   vi.spyOn(outgoing, 'applyServerCall').mockImplementation((serverCall) => {
@@ -127,5 +127,6 @@ test('an app that was killed during the ring asks for a new offer', async ({ cou
   const incoming = await waitForCall(couple.bob);
   await incoming.answerCall();
 
+  await expect.poll(() => outgoing.state.phase).toBe('connected');
   await expect.poll(() => incoming.state.phase).toBe('connected');
 });
